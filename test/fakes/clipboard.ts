@@ -1,0 +1,11 @@
+export function createFakeClipboard() {
+  const copiedTexts: string[] = [];
+
+  return {
+    copiedTexts,
+
+    copyText(text: string): void {
+      copiedTexts.push(text);
+    },
+  };
+}
