@@ -1,0 +1,14 @@
+<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+    <cloud-backup>
+        <exclude domain="root" path="." />
+        <exclude domain="file" path="." />
+        <exclude domain="database" path="." />
+        <exclude domain="sharedpref" path="." />
+        <exclude domain="external" path="." />
+    </cloud-backup>
+    <!-- Records and attachments only. The new phone reads the entitlement from the store. -->
+    <device-transfer>
+        <include domain="file" path="data" />
+    </device-transfer>
+</data-extraction-rules>
