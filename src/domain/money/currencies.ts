@@ -1,7 +1,8 @@
+import { foldProse } from '../textFolding';
 import currencyNames from './currencyNames.json';
 
 /** English names by ISO 4217 code, from the Unicode CLDR. */
-export const CURRENCY_NAMES: Readonly<Record<string, string>> = currencyNames;
+const CURRENCY_NAMES: Readonly<Record<string, string>> = currencyNames;
 
 // ISO 4217 minor units. They define what a stored amount means, so they are fixed here: the
 // values in `Intl` differ between platforms and releases.
@@ -24,6 +25,18 @@ export function getMinorUnitScale(currency: string): number {
 
 export function isKnownCurrency(code: string): boolean {
   return code in CURRENCY_NAMES;
+}
+
+export function getCurrencyName(code: string): string {
+  return CURRENCY_NAMES[code] ?? code;
+}
+
+/** Lists the currencies whose code or name holds `searchText`, with `selectedCode` first. */
+export function searchCurrencies(searchText: string, selectedCode: string) {
+  const foldedText = foldProse(searchText).trim();
+  return [...new Set([selectedCode, ...Object.keys(CURRENCY_NAMES)])]
+    .map(code => ({ code, name: getCurrencyName(code) }))
+    .filter(({ code, name }) => foldProse(`${code} ${name}`).includes(foldedText));
 }
 
 /** Keeps the amount as it was typed: 49.00 USD becomes 49 JPY. Surplus decimals are rounded. */

@@ -38,3 +38,20 @@ export const applianceSchema = z.object({
 
 export type ApplianceInput = z.output<typeof applianceInputSchema>;
 export type Appliance = z.output<typeof applianceSchema>;
+
+/** Returns a user-facing warning for each date that precedes the purchase. Neither blocks saving. */
+export function getDateWarnings(
+  dates: Pick<Appliance, 'purchaseDate' | 'installDate' | 'warrantyExpiry'>,
+) {
+  const precedesPurchase = (date: string | null) =>
+    date !== null && dates.purchaseDate !== null && date < dates.purchaseDate;
+
+  return {
+    warrantyExpiry: precedesPurchase(dates.warrantyExpiry)
+      ? 'The warranty ends before the purchase date'
+      : undefined,
+    installDate: precedesPurchase(dates.installDate)
+      ? 'Installed before the purchase date'
+      : undefined,
+  };
+}

@@ -1,0 +1,5 @@
+import type { ServiceContext } from '../serviceContext';
+
+export function createBackupService(_context: ServiceContext) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { ServiceContext } from './serviceContext';
+
+export function createCleanupService(_context: ServiceContext) {
+  return { async sweepFiles() {} };
+}

@@ -1,0 +1,5 @@
+import type { ServiceContext } from './serviceContext';
+
+export function createEventService(_context: ServiceContext) {
+  return {};
+}

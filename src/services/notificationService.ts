@@ -1,0 +1,5 @@
+import type { ServiceContext } from './serviceContext';
+
+export function createNotificationService(_context: ServiceContext) {
+  return { async reconcileNotifications() {}, async requestPermissionOnce() {} };
+}

@@ -1,0 +1,15 @@
+import { createDefaultSettings, settingsSchema } from '../domain/settings';
+import type { ServiceAdapters } from '../platform/adapters';
+import type { ChangeNotifier } from './changeNotifier';
+import { createStoredValue } from './storedValue';
+
+export function createSettingsService(adapters: ServiceAdapters, changeNotifier: ChangeNotifier) {
+  const settings = createStoredValue(adapters, {
+    key: 'settings',
+    schema: settingsSchema,
+    createDefaultValue: () => createDefaultSettings(adapters.device.getCurrency()),
+    onChange: changeNotifier.notifyChange,
+  });
+
+  return { getSettings: settings.getValue, updateSettings: settings.updateValue };
+}
