@@ -1,0 +1,99 @@
+import { makeStyles } from '@rneui/themed';
+import type { PropsWithChildren } from 'react';
+import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { layoutStyles } from '../../styles/layoutStyles';
+import {
+  GAP,
+  MAX_BAR_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  SCREEN_PADDING,
+  SHEET_RADIUS,
+} from '../../styles/metrics';
+import { AppText } from '../AppText';
+import { KeyboardFrame, useUncoveredBottomInset } from '../layout/KeyboardFrame';
+import { useDragToClose } from './useDragToClose';
+
+export interface SheetContentProps extends PropsWithChildren {
+  title?: string;
+  subtitle?: string;
+  /** The sheet takes the full height, and its children scroll themselves. */
+  hasOwnList?: boolean;
+}
+
+/** A bottom sheet over a backdrop. Screens use it through `RouteSheet` or `ModalSheet`. */
+export function SheetFrame(props: SheetContentProps & { onClose(): void }) {
+  const { title, subtitle, hasOwnList = false, onClose, children } = props;
+  const styles = useStyles();
+  const paddingBottom = useUncoveredBottomInset();
+  const { translateY, panHandlers } = useDragToClose(onClose);
+
+  return (
+    <KeyboardFrame style={styles.backdrop}>
+      <View style={styles.layer} onAccessibilityEscape={onClose}>
+        <Pressable
+          role="button"
+          aria-label="Close"
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <Animated.View
+          style={[
+            styles.sheet,
+            hasOwnList && layoutStyles.fill,
+            { paddingBottom, transform: [{ translateY }] },
+          ]}
+        >
+          <View {...panHandlers} style={styles.header}>
+            <View style={styles.handle} />
+            {title ? (
+              <AppText
+                variant="sheetTitle"
+                role="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              >
+                {title}
+              </AppText>
+            ) : null}
+            {subtitle ? (
+              <AppText variant="secondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {hasOwnList ? (
+            children
+          ) : (
+            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+              {children}
+            </ScrollView>
+          )}
+        </Animated.View>
+      </View>
+    </KeyboardFrame>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  layer: { flex: 1, justifyContent: 'flex-end', paddingTop: 44 },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: SHEET_RADIUS,
+    borderTopRightRadius: SHEET_RADIUS,
+    backgroundColor: colors.surface,
+  },
+  header: { paddingHorizontal: SCREEN_PADDING, paddingBottom: GAP },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: 2,
+    backgroundColor: colors.border,
+  },
+  content: { gap: GAP, paddingHorizontal: SCREEN_PADDING, paddingBottom: GAP },
+}));

@@ -1,0 +1,5 @@
+import { useTheme } from '@rneui/themed';
+
+export function useColors() {
+  return useTheme().theme.colors;
+}

@@ -1,0 +1,18 @@
+export const SCREEN_PADDING = 16;
+export const CARD_PADDING = 14;
+export const GAP = 12;
+
+export const CARD_RADIUS = 14;
+export const CONTROL_RADIUS = 12;
+export const SHEET_RADIUS = 24;
+export const PILL_RADIUS = 999;
+
+export const TOUCH_TARGET_SIZE = 44;
+export const INPUT_HEIGHT = 48;
+export const BUTTON_HEIGHT = 50;
+
+/** Caps the content column in landscape. */
+export const MAX_CONTENT_WIDTH = 640;
+
+/** Caps text scaling in bars that do not scroll, so that they leave room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
