@@ -1,0 +1,55 @@
+import { makeStyles } from '@rneui/themed';
+import { View, type ViewProps } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { CardGroup } from '../../../components/Card';
+import { formatCalendarDate } from '../../../domain/dates/dateFormat';
+import { formatAmount } from '../../../domain/money/amountFormat';
+import type { Appliance } from '../../../domain/records/appliance';
+import { CARD_PADDING, GAP } from '../../../styles/metrics';
+
+interface PurchaseCardProps extends Pick<ViewProps, 'onLayout'> {
+  appliance: Appliance;
+  isRetailerMatched: boolean;
+}
+
+export function PurchaseCard({ appliance, isRetailerMatched, onLayout }: PurchaseCardProps) {
+  const styles = useStyles();
+  const { purchaseDate, priceMinor, currency, retailer, installDate } = appliance;
+  const rows = [
+    { label: 'Purchased', value: purchaseDate && formatCalendarDate(purchaseDate) },
+    { label: 'Price', value: priceMinor === null ? null : formatAmount(priceMinor, currency) },
+    { label: 'Retailer', value: retailer, isMatched: isRetailerMatched },
+    { label: 'Installed', value: installDate && formatCalendarDate(installDate) },
+  ].filter(row => row.value !== null);
+
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <View onLayout={onLayout}>
+      <CardGroup>
+        {rows.map(({ label, value, isMatched }) => (
+          <View key={label} accessible style={[styles.row, isMatched && styles.matchedRow]}>
+            <AppText color="textSecondary">{label}</AppText>
+            <AppText variant="emphasis" style={styles.value}>
+              {value}
+            </AppText>
+          </View>
+        ))}
+      </CardGroup>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: GAP,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: GAP,
+  },
+  matchedRow: { backgroundColor: colors.warningContainer },
+  value: { flexShrink: 1 },
+}));

@@ -1,0 +1,3 @@
+export function CreateBackupRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExportPdfSheet() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ImportCsvScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PartEditorSheet() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { Appliance } from '../../domain/records/appliance';
+
+export function ReminderInfoCards(_props: { appliance: Appliance }) {
+  return null;
+}

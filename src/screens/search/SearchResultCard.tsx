@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRecyclingState } from '@shopify/flash-list';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ApplianceAvatar } from '../../components/ApplianceAvatar';
+import { ActionButton } from '../../components/buttons/ActionButton';
+import { CardGroup } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import type { Appliance } from '../../domain/records/appliance';
+import type { SearchEntry } from '../../domain/search/searchIndex';
+import type { SearchQuery, SearchResult } from '../../domain/search/searchQuery';
+import { layoutStyles } from '../../styles/layoutStyles';
+import { GAP } from '../../styles/metrics';
+import { SearchMatchRow } from './SearchMatchRow';
+
+const INITIAL_MATCH_COUNT = 3;
+const MATCH_PAGE_SIZE = 20;
+
+interface SearchResultCardProps {
+  result: SearchResult<Appliance>;
+  query: SearchQuery;
+}
+
+function getMatchDestination({ field, recordId }: SearchEntry) {
+  switch (field) {
+    case 'partNumber':
+      return { screen: 'Parts', params: { matchedId: recordId } } as const;
+    case 'eventNote':
+      return { screen: 'Timeline', params: { matchedId: recordId } } as const;
+    default:
+      return { screen: 'Info', params: { matchedField: field } } as const;
+  }
+}
+
+export function SearchResultCard({ result: { appliance, matches }, query }: SearchResultCardProps) {
+  const navigation = useNavigation();
+  const [visibleCount, setVisibleCount] = useRecyclingState(INITIAL_MATCH_COUNT, [
+    appliance.id,
+    query,
+  ]);
+  const hiddenCount = matches.length - visibleCount;
+
+  function openAppliance(match?: SearchEntry) {
+    Keyboard.dismiss();
+    navigation.navigate('ApplianceDetail', {
+      applianceId: appliance.id,
+      ...(match && getMatchDestination(match)),
+    });
+  }
+
+  return (
+    <View style={[layoutStyles.contentColumn, styles.item]}>
+      <CardGroup>
+        <ListRow
+          leading={<ApplianceAvatar appliance={appliance} size={40} isRound />}
+          title={appliance.name}
+          titleVariant="cardTitle"
+          subtitle={appliance.room ?? undefined}
+          trailing={null}
+          onPress={openAppliance}
+        />
+        {matches.slice(0, visibleCount).map((match, index) => (
+          // Keys by index let a recycled card reuse its rows.
+          <SearchMatchRow
+            key={index}
+            match={match}
+            query={query}
+            onPress={() => openAppliance(match)}
+          />
+        ))}
+        {hiddenCount > 0 && (
+          <ActionButton
+            label={`Show ${Math.min(hiddenCount, MATCH_PAGE_SIZE)} more`}
+            variant="text"
+            onPress={() => setVisibleCount(visibleCount + MATCH_PAGE_SIZE)}
+          />
+        )}
+      </CardGroup>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: GAP },
+});
