@@ -10,11 +10,17 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 const MAX_BYTECODE_BYTES = 5 * BYTES_PER_MEGABYTE;
 const FORBIDDEN_DIRECTORIES = ['dev', 'test', 'bench'];
 
-/** From React Native's BundleHermesCTask.kt and react-native-xcode.sh. */
-const HERMESC_FLAGS = {
-  android: ['-w', '-emit-binary', '-max-diagnostic-width=80', '-O', '-output-source-map'],
-  ios: ['-emit-binary', '-max-diagnostic-width=80', '-O'],
-};
+/**
+ * From React Native's BundleHermesCTask.kt and react-native-xcode.sh. The latter passes
+ * -output-source-map because ios/.xcode.env sets SOURCEMAP_FILE. -w only hides warnings.
+ */
+const HERMESC_FLAGS = [
+  '-w',
+  '-emit-binary',
+  '-max-diagnostic-width=80',
+  '-O',
+  '-output-source-map',
+];
 const HERMESC_PATHS = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -40,7 +46,7 @@ function buildBundle(platform) {
     `--assets-dest=${outputDirectory}`,
   ]);
   runCommand(resolvePath('node_modules/hermes-compiler/hermesc', HERMESC_PATHS[process.platform]), [
-    ...HERMESC_FLAGS[platform],
+    ...HERMESC_FLAGS,
     '-out',
     bytecodePath,
     bundlePath,
