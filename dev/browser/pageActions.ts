@@ -1,0 +1,50 @@
+import type { Page } from 'playwright-core';
+
+/** Screens below the top one stay in the DOM, and a modal comes last, so the last match is used. */
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+/** Replaces the text of the input. */
+export async function typeInto(page: Page, label: string | RegExp, text: string): Promise<void> {
+  await page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+}
+
+export async function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** `value` is `YYYY-MM-DD` for a date field and `HH:mm` for a time field. */
+export async function pickDateOrTime(page: Page, label: string, value: string): Promise<void> {
+  await page
+    .getByRole('button', { name: `${label}, ` })
+    .last()
+    .click();
+  await typeInto(page, /^System (date|time) picker$/, value);
+  await answerAlert(page, 'Confirm');
+}
+
+export async function answerAlert(page: Page, buttonLabel: string): Promise<void> {
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: buttonLabel, exact: true })
+    .click();
+}
+
+/** Presses the button that opens a picker, and answers the browser's file chooser. */
+export async function pickFile(
+  page: Page,
+  buttonName: string | RegExp,
+  name: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  await fileChooser.setFiles({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(bytes),
+  });
+}
