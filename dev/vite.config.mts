@@ -1,6 +1,6 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
-import { createPdfPrinterPlugin } from './browser/pdfPrinterPlugin';
+import { createPdfPrinterPlugin } from './browser/pdfPrinterPlugin.mts';
 
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 // react-native-toast-message ships JSX in .js files.

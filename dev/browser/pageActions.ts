@@ -7,7 +7,8 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
 
 /** Replaces the text of the input. */
 export async function typeInto(page: Page, label: string | RegExp, text: string): Promise<void> {
-  await page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+  const inputs = page.getByLabel(label, { exact: true }).and(page.locator('input, textarea'));
+  await inputs.filter({ visible: true }).last().fill(text);
 }
 
 export async function waitForText(page: Page, text: string | RegExp): Promise<void> {

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
-import { launchChromium } from '../browser/chromium';
+import { launchChromium } from '../browser/chromium.mjs';
 import { startPreviewServer } from '../browser/previewServer';
 import { captureScene } from './captureScene';
 import { VARIANTS, type Scene } from './scene';

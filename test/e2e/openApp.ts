@@ -1,5 +1,5 @@
 import type { Browser } from 'playwright-core';
-import { launchChromium } from '../../dev/browser/chromium';
+import { launchChromium } from '../../dev/browser/chromium.mjs';
 import {
   openPreviewPage,
   type PreviewPage,

@@ -1,6 +1,6 @@
 import type { PrintRequest } from '../../../src/platform/pdfPrinter';
 
-export const PRINT_ENDPOINT = '/print-pdf';
+const PRINT_ENDPOINT = '/print-pdf';
 
 /** Asks the preview's server to print the HTML with Chromium. */
 export async function renderPdf({ html }: PrintRequest): Promise<Uint8Array> {

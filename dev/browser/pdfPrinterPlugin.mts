@@ -1,7 +1,6 @@
 import { text } from 'node:stream/consumers';
 import type { Connect, Plugin } from 'vite';
-import { PRINT_ENDPOINT } from '../preview/adapters/pdfRenderer';
-import { launchChromium } from './chromium';
+import { launchChromium } from './chromium.mjs';
 
 /** The page size and margins come from the `@page` rule in `html`. */
 async function printHtml(html: string): Promise<Buffer> {
@@ -16,7 +15,7 @@ async function printHtml(html: string): Promise<Buffer> {
 }
 
 function addPrintEndpoint({ middlewares }: { middlewares: Connect.Server }): void {
-  middlewares.use(PRINT_ENDPOINT, async (request, response, next) => {
+  middlewares.use('/print-pdf', async (request, response, next) => {
     if (request.method !== 'PUT') {
       next();
       return;

@@ -1,10 +1,12 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { chromium, type Browser } from 'playwright-core';
+import { chromium } from 'playwright-core';
+
+// Plain JavaScript, because both Jest and the Vite config, an ES module, import this file.
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
-function findChromium(): string {
+function findChromium() {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const executablePath =
     CHROMIUM_PATH ||
@@ -19,6 +21,6 @@ function findChromium(): string {
   return executablePath;
 }
 
-export function launchChromium(): Promise<Browser> {
+export function launchChromium() {
   return chromium.launch({ executablePath: findChromium() });
 }
