@@ -1,11 +1,20 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { TestAdapters } from './createTestAdapters';
 
-/** Runs `action`, then the promise callbacks and renders that it causes. */
+/** Longer than the navigator's transition timers, and much shorter than a toast. */
+const TRANSITION_DELAY_MS = 100;
+
+// Real timers of the navigator and of animations would update state outside `act`.
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+});
+
+/** Runs `action`, then the promise callbacks, renders and transitions that it causes. */
 export async function flushUpdates(action?: () => unknown): Promise<void> {
   await act(async () => {
     await action?.();
   });
+  await act(() => jest.advanceTimersByTimeAsync(TRANSITION_DELAY_MS));
 }
 
 export async function pressByRole(role: string, name: string | RegExp): Promise<void> {
