@@ -3,7 +3,7 @@ import type { Connect, Plugin } from 'vite';
 import { launchChromium } from './chromium.mjs';
 
 /** The page size and margins come from the `@page` rule in `html`. */
-async function printHtml(html: string): Promise<Buffer> {
+async function printHtml(html: string): Promise<Uint8Array> {
   const browser = await launchChromium();
   try {
     const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
