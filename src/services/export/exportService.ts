@@ -1,5 +1,117 @@
+import { applianceTable } from '../../database/applianceTable';
+import { attachmentTable } from '../../database/attachmentTable';
+import { eventTable } from '../../database/eventTable';
+import { partTable } from '../../database/partTable';
+import { AppError } from '../../domain/errors';
+import { buildApplianceCsv } from '../../domain/export/applianceCsv';
+import type { ApplianceRecord } from '../../domain/export/applianceRecord';
+import { renderApplianceDocument } from '../../domain/export/pdf/applianceDocument';
+import type { PrintSettings } from '../../domain/export/pdf/documentLayout';
+import { renderInventoryDocument } from '../../domain/export/pdf/inventoryDocument';
+import { getPageFormat } from '../../domain/export/pdf/pageFormat';
+import { createSafeFileName } from '../../domain/fileNames';
+import type { SharedFile } from '../../platform/shareSheet';
 import type { ServiceContext } from '../serviceContext';
+import { createTemporaryDirectory } from '../storage/temporaryFiles';
+import { loadImageAppendix } from './appendixLoader';
 
-export function createExportService(_context: ServiceContext) {
-  return {};
+export interface AppliancePdfOptions {
+  includesPrices: boolean;
+  includesNotes: boolean;
+  includesImages: boolean;
+}
+
+function indexRowCounts(rows: { applianceId: string; rowCount: number }[]) {
+  return new Map(rows.map(row => [row.applianceId, row.rowCount]));
+}
+
+/** Created files stay in the cache until the launch sweep, because a receiver reads them late. */
+export function createExportService(context: ServiceContext) {
+  const { database, device, fileSystem, pdfPrinter, shareSheet } = context;
+
+  function getPrintSettings(): PrintSettings {
+    return {
+      pageFormat: getPageFormat(device.getRegion()),
+      today: context.getLocalDateTime().date,
+    };
+  }
+
+  async function createOutputPath(baseName: string, extension: string): Promise<string> {
+    const directory = await createTemporaryDirectory(fileSystem);
+    return `${directory}/${createSafeFileName(baseName, extension)}`;
+  }
+
+  async function printPdf(baseName: string, html: string, { pageFormat }: PrintSettings) {
+    const path = await createOutputPath(baseName, 'pdf');
+    await pdfPrinter.printToFile({ html, page: pageFormat, outputPath: path });
+    return { path, mimeType: 'application/pdf' };
+  }
+
+  async function getExportableAppliances() {
+    const appliances = await applianceTable.listAll(database);
+    if (appliances.length === 0) {
+      throw new AppError(
+        'Table appliances has no rows to export',
+        'Nothing to export yet. Add an appliance first.',
+      );
+    }
+    return appliances;
+  }
+
+  async function loadApplianceRecord(applianceId: string): Promise<ApplianceRecord> {
+    return {
+      appliance: await applianceTable.getById(database, applianceId),
+      parts: await partTable.listByAppliance(database, applianceId),
+      events: await eventTable.listByAppliance(database, applianceId),
+      attachments: await attachmentTable.listByAppliance(database, applianceId),
+    };
+  }
+
+  return {
+    loadApplianceRecord,
+    getPrintSettings,
+    shareText: (text: string) => shareSheet.shareText(text),
+    shareFile: (file: SharedFile) => shareSheet.shareFile(file),
+
+    async createAppliancePdf(
+      applianceId: string,
+      options: AppliancePdfOptions,
+    ): Promise<SharedFile> {
+      const { includesImages, ...contentOptions } = options;
+      const settings = getPrintSettings();
+      const record = await loadApplianceRecord(applianceId);
+      const imageAppendix = includesImages
+        ? await loadImageAppendix(context, record.attachments, options.includesPrices)
+        : null;
+      const html = renderApplianceDocument(record, {
+        ...settings,
+        ...contentOptions,
+        imageAppendix,
+      });
+      return printPdf(`${record.appliance.name} ${settings.today}`, html, settings);
+    },
+
+    async createInventoryPdf(options: { includesPrices: boolean }): Promise<SharedFile> {
+      const settings = getPrintSettings();
+      const html = renderInventoryDocument(await getExportableAppliances(), {
+        ...settings,
+        ...options,
+      });
+      return printPdf(`Home inventory ${settings.today}`, html, settings);
+    },
+
+    async createCsv(): Promise<SharedFile> {
+      const appliances = await getExportableAppliances();
+      const partCounts = indexRowCounts(await partTable.countByAppliance(database));
+      const eventCounts = indexRowCounts(await eventTable.countByAppliance(database));
+      const rows = appliances.map(appliance => ({
+        appliance,
+        partCount: partCounts.get(appliance.id) ?? 0,
+        eventCount: eventCounts.get(appliance.id) ?? 0,
+      }));
+      const path = await createOutputPath(`Appliances ${context.getLocalDateTime().date}`, 'csv');
+      await fileSystem.writeTextFile(path, buildApplianceCsv(rows));
+      return { path, mimeType: 'text/csv' };
+    },
+  };
 }

@@ -1,0 +1,129 @@
+import { formatCalendarDate } from '../../dates/dateFormat';
+import { formatAmount } from '../../money/amountFormat';
+import {
+  ATTACHMENT_KIND_LABELS,
+  getFileExtension,
+  type Attachment,
+} from '../../records/attachment';
+import type { Part } from '../../records/part';
+import type { ServiceEvent } from '../../records/serviceEvent';
+import { formatCount, joinDetails } from '../../textFormat';
+import {
+  EVENT_TYPE_LABELS,
+  formatOptionalAmount,
+  removeAmounts,
+  removeNotes,
+  type ApplianceRecord,
+} from '../applianceRecord';
+import { renderApplianceCards } from './applianceCards';
+import {
+  renderDocument,
+  renderIdentifier,
+  renderMultilineText,
+  renderSecondaryText,
+  renderTextSection,
+  type PrintSettings,
+} from './documentLayout';
+import { html } from './html';
+import { renderEmbeddedImages, renderOmittedImages, type ImageAppendix } from './imageAppendix';
+import { renderTable, type TableColumn } from './tableLayout';
+
+interface ApplianceDocumentOptions extends PrintSettings {
+  includesPrices: boolean;
+  includesNotes: boolean;
+  imageAppendix: ImageAppendix | null;
+}
+
+function renderParts(parts: Part[]) {
+  return renderTable({
+    title: 'Filters and parts',
+    items: parts,
+    columns: [
+      { label: 'Name', renderCell: part => html`<b>${part.label}</b>` },
+      {
+        label: 'Type',
+        width: 70,
+        renderCell: part => (part.kind === 'filter' ? 'Filter' : 'Part'),
+      },
+      { label: 'Part number', width: 130, renderCell: part => renderIdentifier(part.partNumber) },
+    ],
+    getNote: part => part.notes,
+  });
+}
+
+function renderEventDescription({ title, technician, partsUsed }: ServiceEvent) {
+  const details = joinDetails([technician, partsUsed && `Parts used: ${partsUsed}`]);
+  return html`<b>${title}</b>${renderSecondaryText(details)}`;
+}
+
+function renderHistory({ appliance: { currency }, events }: ApplianceRecord) {
+  if (events.length === 0) {
+    return renderTextSection('Service history', 'No repairs or maintenance recorded.');
+  }
+  const hasCosts = events.some(event => event.costMinor !== null);
+  const totalMinor = events.reduce((sum, event) => sum + (event.costMinor ?? 0), 0);
+  const costColumn: TableColumn<ServiceEvent> = {
+    label: 'Cost',
+    width: 90,
+    isAmount: true,
+    renderCell: event => formatOptionalAmount(event.costMinor, currency),
+  };
+
+  return renderTable({
+    title: 'Service history',
+    caption: `${formatCount(events.length, 'event')}, newest first`,
+    items: events,
+    columns: [
+      { label: 'Work done', renderCell: renderEventDescription },
+      { label: 'Date', width: 70, renderCell: event => formatCalendarDate(event.date) },
+      { label: 'Type', width: 70, renderCell: event => EVENT_TYPE_LABELS[event.type] },
+      ...(hasCosts ? [costColumn] : []),
+    ],
+    getNote: event => event.notes,
+    total: { label: 'Total spent', amounts: hasCosts ? [formatAmount(totalMinor, currency)] : [] },
+  });
+}
+
+function renderAttachments(attachments: Attachment[]) {
+  return renderTable({
+    title: 'Documents on file',
+    caption: 'Kept by the owner',
+    items: attachments,
+    columns: [
+      { label: 'Name', renderCell: ({ displayName }) => html`<b>${displayName}</b>` },
+      { label: 'Type', width: 70, renderCell: ({ kind }) => ATTACHMENT_KIND_LABELS[kind] },
+      {
+        label: 'Format',
+        width: 130,
+        renderCell: ({ mimeType }) => getFileExtension(mimeType).toUpperCase(),
+      },
+    ],
+  });
+}
+
+export function renderApplianceDocument(
+  storedRecord: ApplianceRecord,
+  { includesPrices, includesNotes, imageAppendix, ...settings }: ApplianceDocumentOptions,
+): string {
+  let record = includesPrices ? storedRecord : removeAmounts(storedRecord);
+  record = includesNotes ? record : removeNotes(record);
+  const { appliance } = record;
+
+  return renderDocument(
+    {
+      documentType: 'Appliance record',
+      title: appliance.name,
+      subtitle: joinDetails([appliance.brand, appliance.room]),
+      body: [
+        renderApplianceCards(appliance, settings.today),
+        appliance.notes && renderTextSection('Notes', renderMultilineText(appliance.notes)),
+        renderParts(record.parts),
+        renderHistory(record),
+        renderAttachments(record.attachments),
+        imageAppendix && renderOmittedImages(imageAppendix),
+      ],
+      appendix: imageAppendix && renderEmbeddedImages(imageAppendix),
+    },
+    settings,
+  );
+}
