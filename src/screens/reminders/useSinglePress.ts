@@ -1,0 +1,21 @@
+import { useRef } from 'react';
+import { useAdapters } from '../../hooks/appContext';
+
+const DOUBLE_PRESS_INTERVAL_MS = 500;
+
+/**
+ * Ignores the second press of a double press. A list shares one handler among its rows, because the
+ * first press moves its row and the second can land on the row that replaces it.
+ */
+export function useSinglePress<Argument>(onPress: (argument: Argument) => void) {
+  const { clock } = useAdapters();
+  const lastPressTimestampRef = useRef(-Infinity);
+
+  return (argument: Argument) => {
+    const timestamp = clock.getTimestamp();
+    if (Math.abs(timestamp - lastPressTimestampRef.current) >= DOUBLE_PRESS_INTERVAL_MS) {
+      lastPressTimestampRef.current = timestamp;
+      onPress(argument);
+    }
+  };
+}

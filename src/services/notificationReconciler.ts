@@ -1,0 +1,77 @@
+import { MAX_SCHEDULED_NOTIFICATIONS } from '../constants/limits';
+import { reminderTable } from '../database/reminderTable';
+import { toTimestamp } from '../domain/dates/localDateTime';
+import { planNotifications, type PlannedNotification } from '../domain/notificationPlan';
+import type { NotificationPermission } from '../platform/reminderScheduler';
+import type { ServiceContext } from './serviceContext';
+
+/** Makes the scheduled notifications match the database, which it only reads. */
+export function createNotificationReconciler(context: ServiceContext) {
+  const { clock, database, logger, reminderScheduler } = context;
+  // Android deletes a trigger asynchronously, so it can still list a cancelled id.
+  const cancelledIds = new Set<string>();
+  // Empty at launch, so the first run re-arms the alarms that a force-stop has cleared.
+  const signaturesById = new Map<string, string>();
+
+  async function loadPlan() {
+    const scheduledIds = await reminderScheduler.getScheduledIds();
+    const now = context.getLocalDateTime();
+    return planNotifications({
+      pendingIds: scheduledIds.filter(id => !cancelledIds.has(id)),
+      upcomingReminders: await reminderTable.listUpcoming(
+        database,
+        now,
+        MAX_SCHEDULED_NOTIFICATIONS,
+      ),
+      overdueReminders: await reminderTable.listOverdue(database, now),
+    });
+  }
+
+  async function cancelNotification(id: string): Promise<void> {
+    try {
+      await reminderScheduler.cancel(id);
+      cancelledIds.add(id);
+    } catch (error) {
+      logger.logError(`Cancelling notification ${id} failed`, error);
+    }
+  }
+
+  async function scheduleIfChanged(
+    { id, title, body, reminder }: PlannedNotification,
+    permission: NotificationPermission,
+  ): Promise<void> {
+    const timeZone = clock.getTimeZone();
+    const signature = JSON.stringify([title, body, timeZone, permission]);
+    if (signaturesById.get(id) === signature) {
+      return;
+    }
+    const fireAt = toTimestamp({ date: reminder.dueDate, time: reminder.timeOfDay }, timeZone);
+    // In the hour that a clock change repeats, a later wall-clock time can already have passed.
+    if (fireAt > clock.getTimestamp()) {
+      await reminderScheduler.schedule(id, fireAt, title, body, {
+        applianceId: reminder.applianceId,
+      });
+      signaturesById.set(id, signature);
+    }
+  }
+
+  return {
+    /** Resolves the ids of the reminders that failed to schedule. Calls must not overlap. */
+    async syncNotifications(permission: NotificationPermission): Promise<string[]> {
+      const { notifications, obsoleteIds } = await loadPlan();
+      for (const id of obsoleteIds) {
+        await cancelNotification(id);
+      }
+      const failedReminderIds: string[] = [];
+      for (const notification of notifications) {
+        try {
+          await scheduleIfChanged(notification, permission);
+        } catch (error) {
+          logger.logError(`Scheduling notification ${notification.id} failed`, error);
+          failedReminderIds.push(notification.reminder.id);
+        }
+      }
+      return failedReminderIds;
+    },
+  };
+}
