@@ -53,6 +53,7 @@ function renderWarrantyCard(appliance: Appliance, today: CalendarDate) {
     </div>
     ${hasPeriod && html`<div class="progress"><div style="width: ${percent}%"></div></div>`}
     ${renderDetails([
+      { label: 'From', value: hasPeriod ? formatCalendarDate(startDate) : null },
       { label: state === 'expired' ? 'Ended' : 'Ends', value: formatCalendarDate(warrantyExpiry) },
     ])}
   </div>`;

@@ -45,15 +45,14 @@ function renderParts(parts: Part[]) {
         width: 70,
         renderCell: part => (part.kind === 'filter' ? 'Filter' : 'Part'),
       },
-      { label: 'Part number', width: 130, renderCell: part => renderIdentifier(part.partNumber) },
+      { label: 'Part number', width: 170, renderCell: part => renderIdentifier(part.partNumber) },
     ],
     getNote: part => part.notes,
   });
 }
 
-function renderEventDescription({ title, technician, partsUsed }: ServiceEvent) {
-  const details = joinDetails([technician, partsUsed && `Parts used: ${partsUsed}`]);
-  return html`<b>${title}</b>${renderSecondaryText(details)}`;
+function getEventNote({ partsUsed, notes }: ServiceEvent): string | null {
+  return [partsUsed && `Parts used: ${partsUsed}`, notes].filter(Boolean).join('\n') || null;
 }
 
 function renderHistory({ appliance: { currency }, events }: ApplianceRecord) {
@@ -74,12 +73,15 @@ function renderHistory({ appliance: { currency }, events }: ApplianceRecord) {
     caption: `${formatCount(events.length, 'event')}, newest first`,
     items: events,
     columns: [
-      { label: 'Work done', renderCell: renderEventDescription },
+      {
+        label: 'Work done',
+        renderCell: event => html`<b>${event.title}</b>${renderSecondaryText(event.technician)}`,
+      },
       { label: 'Date', width: 70, renderCell: event => formatCalendarDate(event.date) },
       { label: 'Type', width: 70, renderCell: event => EVENT_TYPE_LABELS[event.type] },
       ...(hasCosts ? [costColumn] : []),
     ],
-    getNote: event => event.notes,
+    getNote: getEventNote,
     total: { label: 'Total spent', amounts: hasCosts ? [formatAmount(totalMinor, currency)] : [] },
   });
 }
@@ -94,7 +96,7 @@ function renderAttachments(attachments: Attachment[]) {
       { label: 'Type', width: 70, renderCell: ({ kind }) => ATTACHMENT_KIND_LABELS[kind] },
       {
         label: 'Format',
-        width: 130,
+        width: 170,
         renderCell: ({ mimeType }) => getFileExtension(mimeType).toUpperCase(),
       },
     ],

@@ -16,7 +16,8 @@ export const CARD_STYLES = html`<style>
     border-radius: 9pt;
   }
   .plate dl > div {
-    flex: auto;
+    flex: 1;
+    min-width: fit-content;
   }
   .plate dt {
     color: var(--identifierLabel);

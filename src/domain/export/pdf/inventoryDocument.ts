@@ -50,7 +50,7 @@ function renderIdentifiers({ model, serial }: Appliance) {
 function listColumns(hasPrices: boolean, today: CalendarDate): TableColumn<Appliance>[] {
   const priceColumn: TableColumn<Appliance> = {
     label: 'Price',
-    width: 72,
+    width: 86,
     isAmount: true,
     renderCell: ({ priceMinor, currency }) => formatOptionalAmount(priceMinor, currency),
   };

@@ -26,6 +26,7 @@ const BASE_STYLES = html`<style>
     padding: 0;
   }
   body {
+    padding: 0 1pt;
     color: var(--text);
     font:
       9.5pt/1.4 -apple-system,
@@ -106,6 +107,7 @@ const APPENDIX_STYLES = html`<style>
     width: 100%;
     height: 295pt;
     margin-bottom: 4pt;
+    padding: 8pt;
     object-fit: contain;
     border: 0.75pt solid var(--border);
     border-radius: 10pt;
