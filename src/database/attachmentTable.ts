@@ -10,4 +10,11 @@ export const attachmentTable = {
       applianceId,
     ]);
   },
+
+  /** Lists the attachments in the order they were added. */
+  listByEvent(reader: SqlReader, eventId: string): Promise<Attachment[]> {
+    return reader.queryRows('SELECT * FROM attachments WHERE eventId = ? ORDER BY rowid', [
+      eventId,
+    ]);
+  },
 };

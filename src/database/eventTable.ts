@@ -32,4 +32,12 @@ export const eventTable = {
       'SELECT applianceId, COUNT(*) AS rowCount FROM events GROUP BY applianceId',
     );
   },
+
+  /** Lists the events newest first. */
+  listByReminder(reader: SqlReader, reminderId: string): Promise<ServiceEvent[]> {
+    return reader.queryRows(
+      'SELECT * FROM events WHERE reminderId = ? ORDER BY date DESC, rowid DESC',
+      [reminderId],
+    );
+  },
 };

@@ -35,3 +35,7 @@ export function detectMimeType(header: Uint8Array): AttachmentMimeType | null {
   const isPdf = headerText.includes(PDF_SIGNATURE) && !headerText.startsWith(ZIP_SIGNATURE);
   return isPdf ? 'application/pdf' : null;
 }
+
+export function isImageType(mimeType: AttachmentMimeType): boolean {
+  return mimeType.startsWith('image/');
+}

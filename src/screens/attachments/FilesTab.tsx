@@ -1,3 +1,54 @@
+import { useState } from 'react';
+import { ActionButton } from '../../components/buttons/ActionButton';
+import { BottomActionBar } from '../../components/layout/BottomActionBar';
+import { QueryContent } from '../../components/QueryContent';
+import { StateMessage } from '../../components/StateMessage';
+import { useServices } from '../../hooks/appContext';
+import { showConfirmationToast } from '../../hooks/toasts';
+import { useDetailAppliance } from '../../hooks/useDetailAppliance';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import type { AttachmentDraft } from '../../services/attachmentDrafts';
+import { AttachmentList } from './AttachmentList';
+import { AttachmentPickerSheet } from './AttachmentPickerSheet';
+
 export function FilesTab() {
-  return null;
+  const applianceId = useDetailAppliance().id;
+  const { attachmentService } = useServices();
+  const query = useServiceQuery(attachmentService.listAttachments, applianceId);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  async function addAttachment(draft: AttachmentDraft) {
+    await attachmentService.addAttachment(applianceId, draft);
+    showConfirmationToast('File added');
+  }
+
+  const addButton = (
+    <ActionButton label="Add file" icon="add" onPress={() => setIsPickerOpen(true)} />
+  );
+
+  return (
+    <>
+      <QueryContent query={query} subject="the files">
+        {attachments =>
+          attachments.length === 0 ? (
+            <StateMessage
+              icon="receipt-outline"
+              title="No files yet"
+              message="Keep the receipt, manual and warranty here, ready for the day you need them."
+            >
+              {addButton}
+            </StateMessage>
+          ) : (
+            <>
+              <AttachmentList attachments={attachments} />
+              <BottomActionBar>{addButton}</BottomActionBar>
+            </>
+          )
+        }
+      </QueryContent>
+      {isPickerOpen && (
+        <AttachmentPickerSheet onAdd={addAttachment} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </>
+  );
 }

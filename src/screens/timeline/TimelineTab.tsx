@@ -1,3 +1,73 @@
-export function TimelineTab() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { ActionButton } from '../../components/buttons/ActionButton';
+import { BottomActionBar } from '../../components/layout/BottomActionBar';
+import { QueryContent } from '../../components/QueryContent';
+import { StateMessage } from '../../components/StateMessage';
+import type { TimelineEntry } from '../../domain/timeline';
+import { useServices } from '../../hooks/appContext';
+import { useDetailAppliance } from '../../hooks/useDetailAppliance';
+import { useServiceQuery } from '../../hooks/useServiceQuery';
+import type { DetailTabProps } from '../../navigation/routes';
+import { getMatchScrollProps } from '../search/matchScrollProps';
+import { CostSummaryCard } from './CostSummaryCard';
+import { TimelineRow } from './TimelineRow';
+
+interface TimelineListProps {
+  entries: TimelineEntry[];
+  matchedId: string | undefined;
+}
+
+function TimelineList({ entries, matchedId }: TimelineListProps) {
+  return (
+    <FlashList
+      data={entries}
+      keyExtractor={entry => entry.event.id}
+      {...getMatchScrollProps(entries.findIndex(entry => entry.event.id === matchedId))}
+      ListHeaderComponent={<CostSummaryCard events={entries.map(entry => entry.event)} />}
+      renderItem={({ item, index }) => (
+        <TimelineRow
+          entry={item}
+          isLast={index === entries.length - 1}
+          isMatched={item.event.id === matchedId}
+        />
+      )}
+    />
+  );
+}
+
+export function TimelineTab({ route }: DetailTabProps<'Timeline'>) {
+  const navigation = useNavigation();
+  const applianceId = useDetailAppliance().id;
+  const { eventService } = useServices();
+  const query = useServiceQuery(eventService.loadTimeline, applianceId);
+
+  const addButton = (
+    <ActionButton
+      label="Log service"
+      icon="add"
+      onPress={() => navigation.navigate('EventEditor', { applianceId })}
+    />
+  );
+
+  return (
+    <QueryContent query={query} subject="the timeline">
+      {entries =>
+        entries.length === 0 ? (
+          <StateMessage
+            icon="construct-outline"
+            title="No service yet"
+            message="Log repairs and maintenance to see what was done, by whom and what it cost."
+          >
+            {addButton}
+          </StateMessage>
+        ) : (
+          <>
+            <TimelineList entries={entries} matchedId={route.params?.matchedId} />
+            <BottomActionBar>{addButton}</BottomActionBar>
+          </>
+        )
+      }
+    </QueryContent>
+  );
 }
