@@ -15,7 +15,6 @@ import { listStoredFiles } from '../storage/orphanFiles';
 
 /** An attachment whose file is missing or has the wrong size. */
 export interface OmittedFile {
-  id: string;
   displayName: string;
   applianceName: string | undefined;
 }
@@ -66,8 +65,7 @@ export async function readBackupSnapshot(context: ServiceContext): Promise<Backu
     hasExcludedFiles: storedFiles.length > data.attachments.length,
     omittedFiles: household.attachments
       .filter(attachment => !hasIntactFile(attachment))
-      .map(({ id, displayName, applianceId }) => ({
-        id,
+      .map(({ displayName, applianceId }) => ({
         displayName,
         applianceName: namesById.get(applianceId),
       })),
