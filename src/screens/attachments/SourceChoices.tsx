@@ -16,7 +16,7 @@ const SOURCES = [
   { source: 'documents', title: 'Choose document', icon: 'folder-open-outline' },
 ] as const;
 
-const LIMITS_TEXT = `PDFs and pictures up to ${MAX_ATTACHMENT_BYTES / BYTES_PER_MEGABYTE} MB. A copy stays on this phone.`;
+const LIMITS_TEXT = `PDFs and pictures up to ${MAX_ATTACHMENT_BYTES / BYTES_PER_MEGABYTE} MB each.`;
 
 function PickFailureNotice({ failure }: { failure: ActionFailure }) {
   const { device } = useAdapters();
