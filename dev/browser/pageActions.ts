@@ -5,6 +5,10 @@ export async function pressButton(page: Page, name: string | RegExp): Promise<vo
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
+export async function pressTab(page: Page, name: string): Promise<void> {
+  await page.getByRole('tab', { name, exact: true }).last().click();
+}
+
 /** Replaces the text of the input. */
 export async function typeInto(page: Page, label: string | RegExp, text: string): Promise<void> {
   const inputs = page.getByLabel(label, { exact: true }).and(page.locator('input, textarea'));
@@ -18,7 +22,7 @@ export async function waitForText(page: Page, text: string | RegExp): Promise<vo
 /** `value` is `YYYY-MM-DD` for a date field and `HH:mm` for a time field. */
 export async function pickDateOrTime(page: Page, label: string, value: string): Promise<void> {
   await page
-    .getByRole('button', { name: `${label}, ` })
+    .getByRole('button', { name: new RegExp(`^${label}, `) })
     .last()
     .click();
   await typeInto(page, /^System (date|time) picker$/, value);

@@ -23,7 +23,14 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   await mkdir(buildDirectory, { recursive: true });
   const outputDirectory = await mkdtemp(path.join(buildDirectory, 'preview-'));
   const deleteOutput = () => rm(outputDirectory, { recursive: true });
-  const commonArguments = ['--config', 'dev/vite.config.mts', '--outDir', outputDirectory];
+  // Vite allows one process per project by default; these runs share no port or directory.
+  const commonArguments = [
+    '--config',
+    'dev/vite.config.mts',
+    '--outDir',
+    outputDirectory,
+    '--bypass-lock',
+  ];
 
   try {
     await promisify(execFile)(

@@ -5,6 +5,7 @@ import { createBrowserClock } from './adapters/clock';
 import { createBrowserAdapters } from './adapters/createBrowserAdapters';
 import './app.css';
 import { applySetup } from './applySetup';
+import { keepInputFocusOnPress } from './inputFocus';
 import { isInsideFrame, readSetup } from './location';
 import { settingsStore, updateSettings } from './settingsStore';
 import { openStorage } from './storage';
@@ -25,6 +26,8 @@ export async function launchApp(root: Root): Promise<void> {
   if (textScale !== 1) {
     applyTextScale(textScale);
   }
+
+  keepInputFocusOnPress();
 
   const adapters = createBrowserAdapters(storage, clock);
   root.render(

@@ -73,9 +73,9 @@ export function createApplianceService(context: ServiceContext) {
         appliance: id ? await applianceTable.getById(database, id) : null,
         warrantyReminders: reminders.filter(reminder => reminder.kind === 'warranty'),
         suggestions: {
-          brands: await listKnownValues('brand'),
-          rooms: await listKnownValues('room'),
-          retailers: await listKnownValues('retailer'),
+          brand: await listKnownValues('brand'),
+          room: await listKnownValues('room'),
+          retailer: await listKnownValues('retailer'),
         },
       };
     },

@@ -33,7 +33,7 @@ export function AmountField<Values extends FieldValues, Output>({
       {...fieldProps}
       kind="decimal"
       prefix={getCurrencySymbol(currency)}
-      onBlur={reformatAmount}
+      onFocusChange={isFocused => !isFocused && reformatAmount()}
     />
   );
 }

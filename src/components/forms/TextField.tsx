@@ -39,7 +39,7 @@ interface TextFieldProps<Values extends FieldValues, Output> extends FieldProps<
   nextName?: FieldPath<Values>;
   /** Earlier values, offered as chips while the field has focus. */
   suggestions?: string[];
-  onBlur?(): void;
+  onFocusChange?(isFocused: boolean): void;
 }
 
 export function TextField<Values extends FieldValues, Output>(
@@ -51,10 +51,9 @@ export function TextField<Values extends FieldValues, Output>(
   const { field, fieldState } = useController({ control: form.control, name });
   const [isFocused, setIsFocused] = useState(false);
 
-  function handleBlur() {
-    setIsFocused(false);
-    field.onBlur();
-    props.onBlur?.();
+  function handleFocusChange(hasFocus: boolean) {
+    setIsFocused(hasFocus);
+    props.onFocusChange?.(hasFocus);
   }
 
   return (
@@ -70,8 +69,8 @@ export function TextField<Values extends FieldValues, Output>(
           aria-label={label}
           value={field.value}
           onChangeText={field.onChange}
-          onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
+          onFocus={() => handleFocusChange(true)}
+          onBlur={() => handleFocusChange(false)}
           onSubmitEditing={nextName && (() => form.setFocus(nextName))}
           returnKeyType={nextName ? 'next' : 'done'}
           submitBehavior={nextName ? 'submit' : 'blurAndSubmit'}

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
 import { View, type ViewProps } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CardGroup } from '../../../components/Card';
+import { ListRow } from '../../../components/ListRow';
 import { formatCalendarDate } from '../../../domain/dates/dateFormat';
 import { formatAmount } from '../../../domain/money/amountFormat';
 import type { Appliance } from '../../../domain/records/appliance';
@@ -13,6 +15,7 @@ interface PurchaseCardProps extends Pick<ViewProps, 'onLayout'> {
 }
 
 export function PurchaseCard({ appliance, isRetailerMatched, onLayout }: PurchaseCardProps) {
+  const navigation = useNavigation();
   const styles = useStyles();
   const { purchaseDate, priceMinor, currency, retailer, installDate } = appliance;
   const rows = [
@@ -23,7 +26,17 @@ export function PurchaseCard({ appliance, isRetailerMatched, onLayout }: Purchas
   ].filter(row => row.value !== null);
 
   if (rows.length === 0) {
-    return null;
+    return (
+      <CardGroup>
+        <ListRow
+          icon="receipt-outline"
+          title={appliance.warrantyExpiry ? 'Add purchase details' : 'Add purchase and warranty'}
+          titleVariant="emphasis"
+          subtitle="What you need for a claim or a sale"
+          onPress={() => navigation.navigate('ApplianceEditor', { applianceId: appliance.id })}
+        />
+      </CardGroup>
+    );
   }
   return (
     <View onLayout={onLayout}>

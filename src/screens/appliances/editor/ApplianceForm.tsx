@@ -67,7 +67,7 @@ export function ApplianceForm({ editorData, isDuplicate }: ApplianceFormProps) {
           form={form}
           editedAppliance={editedAppliance}
           warrantyReminders={warrantyReminders}
-          retailers={suggestions.retailers}
+          retailers={suggestions.retailer}
         />
       </Section>
       <Card>

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
-import { FieldRow } from '../../../components/forms/FieldRow';
 import { TextField } from '../../../components/forms/TextField';
 import { layoutStyles } from '../../../styles/layoutStyles';
 import { GAP } from '../../../styles/metrics';
 import type { ApplianceFormState } from './applianceFormSchema';
+import { BrandAndRoomFields } from './BrandAndRoomFields';
 import { CategoryField } from './CategoryField';
 
 interface IdentityFieldsProps {
   form: ApplianceFormState;
-  suggestions: { brands: string[]; rooms: string[] };
+  suggestions: Record<'brand' | 'room', string[]>;
   isNew: boolean;
 }
 
@@ -29,23 +29,7 @@ export function IdentityFields({ form, suggestions, isNew }: IdentityFieldsProps
           />
         </View>
       </View>
-      <FieldRow>
-        <TextField
-          form={form}
-          name="brand"
-          label="Brand"
-          kind="properName"
-          nextName="room"
-          suggestions={suggestions.brands}
-        />
-        <TextField
-          form={form}
-          name="room"
-          label="Room"
-          nextName="model"
-          suggestions={suggestions.rooms}
-        />
-      </FieldRow>
+      <BrandAndRoomFields form={form} suggestions={suggestions} />
       <TextField form={form} name="model" label="Model" kind="identifier" nextName="serial" />
       <TextField form={form} name="serial" label="Serial" kind="identifier" />
     </Card>
