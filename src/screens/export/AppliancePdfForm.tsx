@@ -10,10 +10,10 @@ import { SharePdfButton } from './SharePdfButton';
 
 function describeContents({ parts, events, attachments }: ApplianceRecord): string {
   return joinDetails([
-    'Details and warranty',
+    'Details',
     parts.length > 0 && formatCount(parts.length, 'part'),
     events.length > 0 && formatCount(events.length, 'event'),
-    attachments.length > 0 && `list of ${formatCount(attachments.length, 'file')}`,
+    attachments.length > 0 && 'file list',
   ]);
 }
 
@@ -36,7 +36,7 @@ export function AppliancePdfForm({ record }: { record: ApplianceRecord }) {
       <DocumentCard title={appliance.name} description={describeContents(record)} />
       <SwitchRow
         label="Include prices"
-        description="Price, service costs and receipt images"
+        description="Price and service costs"
         value={includesPrices}
         onChange={setIncludesPrices}
       />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { AppText } from '../../components/AppText';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { Card } from '../../components/Card';
 import { BottomActionBar } from '../../components/layout/BottomActionBar';
@@ -15,6 +14,7 @@ import { useServices, useToday } from '../../hooks/appContext';
 import { useAction } from '../../hooks/useAction';
 import { useInitialData } from '../../hooks/useServiceQuery';
 import type { RootScreenProps } from '../../navigation/routes';
+import { SummaryPreview } from './SummaryPreview';
 
 function SummaryForm({ record }: { record: ApplianceRecord }) {
   const { exportService } = useServices();
@@ -43,9 +43,7 @@ function SummaryForm({ record }: { record: ApplianceRecord }) {
           />
         </Card>
         <Section title="Preview">
-          <Card>
-            <AppText selectable>{summaryText}</AppText>
-          </Card>
+          <SummaryPreview text={summaryText} />
         </Section>
       </ScrollContent>
       <BottomActionBar>

@@ -8,6 +8,7 @@ import {
 import type { Part } from '../../records/part';
 import type { ServiceEvent } from '../../records/serviceEvent';
 import { formatCount, joinDetails } from '../../textFormat';
+import { sumCosts } from '../../timeline';
 import {
   EVENT_TYPE_LABELS,
   formatOptionalAmount,
@@ -60,7 +61,7 @@ function renderHistory({ appliance: { currency }, events }: ApplianceRecord) {
     return renderTextSection('Service history', 'No repairs or maintenance recorded.');
   }
   const hasCosts = events.some(event => event.costMinor !== null);
-  const totalMinor = events.reduce((sum, event) => sum + (event.costMinor ?? 0), 0);
+  const totalMinor = sumCosts(events);
   const costColumn: TableColumn<ServiceEvent> = {
     label: 'Cost',
     width: 90,
