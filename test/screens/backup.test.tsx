@@ -23,7 +23,7 @@ async function openRestoreConfirmation() {
 
 describe('the Create backup row', () => {
   test.each([
-    [null, 'Your records aren’t backed up yet'],
+    [null, 'Not backed up from this phone yet'],
     ['2026-12-02T18:12:00.000Z', 'Last backup Dec 2, 2026'],
     ['2026-06-01T18:12:00.000Z', 'No backup since Jun 1, 2026'],
   ])('with lastBackupAt %s reads "%s"', async (lastBackupAt, expectedText) => {

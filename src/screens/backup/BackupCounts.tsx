@@ -5,32 +5,30 @@ import type { BackupManifest } from '../../domain/backup/backupFormat';
 import { formatFileSize, pluralizeNoun } from '../../domain/textFormat';
 import { CARD_RADIUS, GAP } from '../../styles/metrics';
 
-function CountTile({ value, label }: { value: string; label: string }) {
-  const styles = useStyles();
-
-  return (
-    <View accessible role="group" aria-label={`${value} ${label}`} style={styles.tile}>
-      <AppText variant="sheetTitle">{value}</AppText>
-      <AppText variant="secondary">{label}</AppText>
-    </View>
-  );
-}
-
 export function BackupCounts({ manifest }: { manifest: BackupManifest }) {
   const { applianceCount, attachmentCount, totalBytes } = manifest;
   const styles = useStyles();
+  const hasFiles = totalBytes > 0;
+  const tiles = [
+    { value: applianceCount.toLocaleString(), label: pluralizeNoun(applianceCount, 'appliance') },
+    { value: attachmentCount.toLocaleString(), label: pluralizeNoun(attachmentCount, 'file') },
+    ...(hasFiles ? [{ value: formatFileSize(totalBytes), label: 'in all' }] : []),
+  ];
 
   return (
     <View style={styles.tiles}>
-      <CountTile
-        value={applianceCount.toLocaleString()}
-        label={pluralizeNoun(applianceCount, 'appliance')}
-      />
-      <CountTile
-        value={attachmentCount.toLocaleString()}
-        label={pluralizeNoun(attachmentCount, 'file')}
-      />
-      {totalBytes > 0 && <CountTile value={formatFileSize(totalBytes)} label="in all" />}
+      {tiles.map(({ value, label }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${value} ${label}`}
+          style={[styles.tile, !hasFiles && styles.halfWidthTile]}
+        >
+          <AppText variant="sheetTitle">{value}</AppText>
+          <AppText variant="secondary">{label}</AppText>
+        </View>
+      ))}
     </View>
   );
 }
@@ -46,4 +44,5 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: CARD_RADIUS,
     backgroundColor: colors.inputBackground,
   },
+  halfWidthTile: { minWidth: '45%' },
 }));

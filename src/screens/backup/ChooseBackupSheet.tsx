@@ -37,7 +37,7 @@ export function ChooseBackupSheet({ onChosen, onCancel }: ChooseBackupSheetProps
           <ListRow
             icon="archive-outline"
             title="Find your backup"
-            subtitle="It’s a zip file whose name starts with “Nameplate-backup”."
+            subtitle="Its name starts with “Nameplate-backup”."
           />
           <ListRow
             icon="eye-outline"

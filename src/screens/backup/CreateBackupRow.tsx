@@ -9,7 +9,7 @@ import { useServiceQuery } from '../../hooks/useServiceQuery';
 
 function describeLastBackup(lastBackupDate: CalendarDate | null, isOverdue: boolean): string {
   if (lastBackupDate === null) {
-    return isOverdue ? 'Your records aren’t backed up yet' : 'No backup saved yet';
+    return isOverdue ? 'Not backed up from this phone yet' : 'No backup saved yet';
   }
   const dateText = formatCalendarDate(lastBackupDate);
   return isOverdue ? `No backup since ${dateText}` : `Last backup ${dateText}`;

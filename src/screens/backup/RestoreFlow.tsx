@@ -65,7 +65,7 @@ export function RestoreFlow({ restore, onCancel, onDone }: RestoreFlowProps) {
       return (
         <CompletionSheet
           title="Backup restored"
-          message="Your records, files and reminders are back on this phone."
+          message="Everything in it is back on this phone."
           onDone={onDone}
         >
           <BackupCounts manifest={manifest} />
