@@ -80,7 +80,7 @@ test('an unanswered question disables importing', async () => {
 test('the chosen date order is saved', async () => {
   const { listAppliances } = await openPreview('Name,Bought\nOven,3/4/2024');
 
-  await pressByRole('radio', 'Apr 3, 2024 (day first)');
+  await pressByRole('radio', 'Apr 3, 2024');
   await pressButton('Import 1 appliance');
 
   expect(await listAppliances()).toMatchObject([{ purchaseDate: '2024-04-03' }]);
@@ -149,7 +149,7 @@ describe('while locked', () => {
 
   test('unlocking returns to the same preview, with its answers and every row selected', async () => {
     await openPreview('Name,Bought\nOven,3/4/2024\nHob,\nKettle,');
-    await pressByRole('radio', /day first/);
+    await pressByRole('radio', 'Apr 3, 2024');
 
     await pressButton('Unlock to import all 3');
     await pressButton(/^Buy for/);

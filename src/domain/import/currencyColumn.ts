@@ -3,7 +3,7 @@ import type { CsvRow } from './csvTable';
 import { findCurrencyLabel, findHeadingCurrencyLabel, listLabelCurrencies } from './currencyLabels';
 import type { MappedTable } from './mappedTable';
 
-export interface CurrencyReading extends CellReading<string> {
+interface CurrencyReading extends CellReading<string> {
   /** The file does not name one currency, so `value` is the default currency. */
   isDefault?: boolean;
 }
@@ -49,7 +49,7 @@ export function createCurrencyReader(table: MappedTable) {
     }
     const priceLabel = /\d/.test(priceText) ? findCurrencyLabel(priceText) : null;
     const reading = resolveLabels(
-      [columnLabel, priceLabel, headingLabel].flatMap(label => label ?? []),
+      [columnLabel, priceLabel, headingLabel].filter(label => label !== null),
     );
     const priceCodes = columnLabel && priceLabel ? listLabelCurrencies(priceLabel) : [];
     return reading.value && priceCodes.length === 1 && priceCodes[0] !== reading.value

@@ -63,7 +63,7 @@ export function findCurrencyLabel(text: string): string | null {
   const words = text.normalize('NFKC').match(/[\p{L}\p{Sc}]+/gu) ?? [];
   return (
     words.find(word => isKnownCurrency(word.toUpperCase())) ??
-    words.find(word => parseAmount(`1 ${word}`, 'USD').isValid) ??
+    words.find(word => CODES_BY_LABEL.has(word) || parseAmount(`1 ${word}`, 'USD').isValid) ??
     null
   );
 }

@@ -9,13 +9,7 @@ import {
 } from './dateSpellings';
 import type { MappedTable } from './mappedTable';
 
-export type DateField = 'purchaseDate' | 'installDate' | 'warrantyExpiry';
-
-const ORDER_LABELS: Record<DateOrder, string> = {
-  monthFirst: 'month first',
-  dayFirst: 'day first',
-  yearFirst: 'year first',
-};
+type DateField = 'purchaseDate' | 'installDate' | 'warrantyExpiry';
 
 /** A heading such as `Bought (DD/MM/YYYY)` declares the order. */
 const HEADING_PATTERNS: Record<DateOrder, RegExp> = {
@@ -25,7 +19,7 @@ const HEADING_PATTERNS: Record<DateOrder, RegExp> = {
 };
 
 function listDates(candidates: DateCandidates, orders: readonly DateOrder[]): CalendarDate[] {
-  return [...new Set(orders.flatMap(order => candidates[order] ?? []))];
+  return [...new Set(orders.map(order => candidates[order]).filter(date => date !== null))];
 }
 
 /** Lists the orders that read every date of the column. A column of mixed orders allows all. */
@@ -57,9 +51,7 @@ export function createDateReader(table: MappedTable, field: DateField) {
       prompt: `In ${quoteCell(columnName)}, which date is ${quoteCell(text)}?`,
       options: orders.flatMap(order => {
         const date = candidates[order];
-        return date
-          ? { value: order, label: `${formatCalendarDate(date)} (${ORDER_LABELS[order]})` }
-          : [];
+        return date ? { value: order, label: formatCalendarDate(date) } : [];
       }),
     };
   }

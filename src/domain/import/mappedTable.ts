@@ -17,10 +17,7 @@ export interface ImportOptions {
 export function createMappedTable(table: CsvTable, options: ImportOptions) {
   const { mapping } = options;
   const source = detectCsvSource(table.header.cells);
-  const indexesByField = new Map<ImportField | null, number[]>();
-  mapping.forEach((field, index) => {
-    indexesByField.set(field, field ? [...(indexesByField.get(field) ?? []), index] : []);
-  });
+  const notesIndexes = mapping.flatMap((field, index) => (field === 'notes' ? index : []));
 
   return {
     ...table,
@@ -32,12 +29,15 @@ export function createMappedTable(table: CsvTable, options: ImportOptions) {
       return index === -1 ? IMPORT_FIELD_LABELS[field] : getColumnName(table, index);
     },
 
-    /** Joins the cells of several columns by line. A field without a column has empty text. */
+    /** Joins several notes columns by line. A field without a column has empty text. */
     getText(row: CsvRow, field: ImportField): string {
-      return (indexesByField.get(field) ?? [])
-        .map(index => decodeCell(row.cells[index] ?? '', field, source))
-        .filter(Boolean)
-        .join('\n');
+      const readText = (index: number) => {
+        const cellText = row.cells[index];
+        return cellText ? decodeCell(cellText, field, source) : '';
+      };
+      return field === 'notes'
+        ? notesIndexes.map(readText).filter(Boolean).join('\n')
+        : readText(mapping.indexOf(field));
     },
   };
 }

@@ -2,6 +2,7 @@ import { ListRow } from '../../components/ListRow';
 import { quoteCell } from '../../domain/import/cellReading';
 import type { CsvColumn } from '../../domain/import/csvColumns';
 import { IMPORT_FIELD_LABELS, type ImportField } from '../../domain/import/importFields';
+import { joinDetails } from '../../domain/textFormat';
 
 export function getFieldLabel(field: ImportField | null): string {
   return field ? IMPORT_FIELD_LABELS[field] : 'Not imported';
@@ -24,8 +25,8 @@ export function ColumnRow({ column, field, onPress }: ColumnRowProps) {
       tone={field ? 'success' : 'neutral'}
       title={column.name}
       titleVariant="emphasis"
-      subtitle={describeColumnExample(column)}
-      value={getFieldLabel(field)}
+      subtitle={joinDetails([getFieldLabel(field), describeColumnExample(column)])}
+      subtitleColor={field ? 'primary' : 'textSecondary'}
       onPress={onPress}
     />
   );

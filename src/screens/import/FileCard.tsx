@@ -1,6 +1,5 @@
 import { ActivityIndicator } from 'react-native';
 import { CardGroup } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { formatCount } from '../../domain/textFormat';
@@ -21,12 +20,9 @@ export function FileCard({ file, fileChooser }: { file: CsvFile; fileChooser: Fi
           title={file.name ?? 'Your file'}
           titleVariant="emphasis"
           subtitle={`${formatCount(rows.length, 'row')} · headings in row ${header.rowNumber}`}
+          value="Change"
           trailing={
-            isPicking ? (
-              <ActivityIndicator color={colors.primary} aria-hidden />
-            ) : (
-              <Icon name="folder-open-outline" color="primary" />
-            )
+            isPicking ? <ActivityIndicator color={colors.primary} aria-hidden /> : undefined
           }
           onPress={pickFile}
         />

@@ -7,7 +7,9 @@ export function FreeLimitNotice({ selection }: { selection: RowSelection }) {
   const navigation = useNavigation();
   const { freeSlotCount, newRowCount } = selection;
   const instruction =
-    freeSlotCount === 0 ? 'You have no room left.' : `Pick ${freeSlotCount} from the list.`;
+    freeSlotCount === 0
+      ? 'You have no room left.'
+      : `Pick ${freeSlotCount === 1 ? 'one' : `up to ${freeSlotCount}`} below.`;
 
   return (
     <Notice
