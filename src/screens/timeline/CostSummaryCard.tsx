@@ -43,5 +43,6 @@ export function CostSummaryCard({ events }: { events: ServiceEvent[] }) {
 const styles = StyleSheet.create({
   header: { paddingBottom: GAP },
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: 8 },
-  total: { flexGrow: 1, flexShrink: 1 },
+  // The total takes the spare width, so the bars widen only when they wrap onto their own line.
+  total: { flexGrow: 1000, flexShrink: 1 },
 });

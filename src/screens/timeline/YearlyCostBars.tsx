@@ -46,9 +46,9 @@ export function YearlyCostBars({ periods, currency }: YearlyCostBarsProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  chart: { flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
-  column: { alignItems: 'center', gap: 2 },
-  bar: { width: 26, borderRadius: 5, backgroundColor: colors.primary },
+  chart: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-end', gap: 6 },
+  column: { flexGrow: 1, gap: 2 },
+  bar: { minWidth: 28, borderRadius: 5, backgroundColor: colors.primary },
   emptyBar: { backgroundColor: colors.border },
-  label: { fontSize: 11 },
+  label: { fontSize: 11, textAlign: 'center' },
 }));
