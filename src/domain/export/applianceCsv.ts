@@ -3,7 +3,7 @@ import { APPLIANCE_CATEGORY_LABELS } from '../categories';
 import { formatPlainAmount } from '../money/amountFormat';
 import type { Appliance } from '../records/appliance';
 
-export interface ApplianceCsvRow {
+interface ApplianceCsvRow {
   appliance: Appliance;
   partCount: number;
   eventCount: number;

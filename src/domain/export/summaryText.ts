@@ -13,7 +13,7 @@ import {
 
 const MAX_EVENT_COUNT = 5;
 
-export interface SummaryOptions {
+interface SummaryOptions {
   includesPrices: boolean;
   includesRetailer: boolean;
 }

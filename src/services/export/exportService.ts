@@ -15,7 +15,7 @@ import type { ServiceContext } from '../serviceContext';
 import { createTemporaryDirectory } from '../storage/temporaryFiles';
 import { loadImageAppendix } from './appendixLoader';
 
-export interface AppliancePdfOptions {
+interface AppliancePdfOptions {
   includesPrices: boolean;
   includesNotes: boolean;
   includesImages: boolean;

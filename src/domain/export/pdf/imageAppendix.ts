@@ -8,7 +8,7 @@ import { renderTable } from './tableLayout';
  * Android's web view loads the document as a base64 data URL of at most 20 MiB. The images are
  * therefore encoded twice, which multiplies their size by 16/9.
  */
-export const MAX_EMBEDDED_IMAGE_BYTES = 10 * BYTES_PER_MEGABYTE;
+const MAX_EMBEDDED_IMAGE_BYTES = 10 * BYTES_PER_MEGABYTE;
 
 const OMISSION_MESSAGES = {
   showsPrice: 'Receipts are left out along with prices',
@@ -18,7 +18,7 @@ const OMISSION_MESSAGES = {
   unreadableFile: 'The file couldn’t be read',
 };
 
-export interface OmittedImage {
+interface OmittedImage {
   attachment: Attachment;
   reason: keyof typeof OMISSION_MESSAGES;
 }
