@@ -53,7 +53,8 @@ export function ReminderRow(props: ReminderRowProps) {
   const title = formatReminderTitle(reminder, appliance.warrantyExpiry, now.date);
   const dueStatus = formatDueStatus(reminder, now);
   const applianceName = showsAppliance ? appliance.name : null;
-  const recurrence = showsAppliance ? null : formatRecurrence(reminder);
+  const showsRecurrence = group === 'off' || (group === 'upcoming' && !showsAppliance);
+  const recurrence = showsRecurrence ? formatRecurrence(reminder) : null;
   const labelParts = [
     title,
     applianceName,
