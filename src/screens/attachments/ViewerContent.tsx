@@ -32,9 +32,8 @@ function ZoomableImage({ uri, label, onError }: FileViewProps & { label: string 
         aria-label={label}
         source={{ uri }}
         resizeMode="contain"
-        // Android decodes at a multiple of the view's size: sharp when zoomed, bounded in memory.
-        resizeMethod="resize"
-        resizeMultiplier={2}
+        // By default Android decodes a local file at the size of the view, too small to zoom into.
+        resizeMethod="scale"
         onError={event => onError(event.nativeEvent.error)}
         style={styles.image}
       />
