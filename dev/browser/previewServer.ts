@@ -23,14 +23,7 @@ export async function startPreviewServer(): Promise<PreviewServer> {
   await mkdir(buildDirectory, { recursive: true });
   const outputDirectory = await mkdtemp(path.join(buildDirectory, 'preview-'));
   const deleteOutput = () => rm(outputDirectory, { recursive: true });
-  // Vite allows one process per project by default; these runs share no port or directory.
-  const commonArguments = [
-    '--config',
-    'dev/vite.config.mts',
-    '--outDir',
-    outputDirectory,
-    '--bypass-lock',
-  ];
+  const commonArguments = ['--config', 'dev/vite.config.mts', '--outDir', outputDirectory];
 
   try {
     await promisify(execFile)(
