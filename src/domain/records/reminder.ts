@@ -46,6 +46,7 @@ export const reminderSchema = z
     id: idSchema,
     applianceId: idSchema,
     ...reminderFieldsSchema.shape,
+    /** Part of the stored format, and always `null`: a notification's id derives from `id`. */
     notificationId: makeOptional(z.string()),
   })
   .superRefine(validateRepeat);
