@@ -11,12 +11,23 @@ const untranspiledPackages = [
   'standard-navigation',
 ];
 
-module.exports = {
+const sharedOptions = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test'],
-  testPathIgnorePatterns: ['<rootDir>/test/e2e/'],
   setupFiles: ['@shopify/flash-list/jestSetup'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')}))`],
+};
+
+module.exports = {
   // The first screen test of an uncached run transforms the whole app.
   testTimeout: 120_000,
+  projects: [
+    { ...sharedOptions, displayName: 'ios', testPathIgnorePatterns: ['<rootDir>/test/e2e/'] },
+    {
+      ...sharedOptions,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'ios', 'native'] },
+      testMatch: ['<rootDir>/test/acceptance/*.test.tsx'],
+    },
+  ],
 };

@@ -4,13 +4,13 @@ import { changeManifest, readArchive } from '../helpers/backupArchives';
 import { chooseBackupFile, saveBackupFile } from '../helpers/backupScreenActions';
 import { createTestServices } from '../helpers/createTestServices';
 import { renderApp } from '../helpers/renderApp';
-import { answerConfirmation, pressButton } from '../helpers/screenActions';
+import { answerConfirmation, openHomeTab, pressButton } from '../helpers/screenActions';
 
 test('check 10: a backup restored after deleting all data matches its manifest and reschedules reminders', async () => {
   const services = await createTestServices();
   const { applianceId } = await seedHousehold(services);
   const { adapters, readHousehold } = await renderApp(services);
-  await pressButton('Settings');
+  await openHomeTab('Settings');
   const archive = await saveBackupFile(services);
   await pressButton('Delete all data');
   await answerConfirmation(adapters, 'Delete');
@@ -37,7 +37,7 @@ test('check 11: a backup with a newer formatVersion shows an error and changes n
   await seedHousehold(services);
   await renderApp(services);
   const stateBefore = await readPortableState(services);
-  await pressButton('Settings');
+  await openHomeTab('Settings');
 
   await chooseBackupFile(services, changeManifest({ formatVersion: 2 }));
 

@@ -1,6 +1,6 @@
 import { createTestServices } from '../helpers/createTestServices';
 import { renderApp } from '../helpers/renderApp';
-import { pressButton } from '../helpers/screenActions';
+import { openHomeTab, pressButton } from '../helpers/screenActions';
 
 test('check 9: the CSV of 2 appliances has a header and 2 rows, and quotes a name with a comma', async () => {
   const testServices = await createTestServices();
@@ -8,7 +8,7 @@ test('check 9: the CSV of 2 appliances has a header and 2 rows, and quotes a nam
   await testServices.createAppliance({ name: 'Washer' });
   const { adapters } = await renderApp(testServices);
 
-  await pressButton('Settings');
+  await openHomeTab('Settings');
   await pressButton('Export CSV');
 
   const [file] = adapters.shareSheet.sharedFiles;

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import type { TestAdapters } from './createTestAdapters';
 
 /** Longer than the navigator's transition timers, and much shorter than a toast. */
@@ -24,6 +25,11 @@ export async function pressByRole(role: string, name: string | RegExp): Promise<
 
 export function pressButton(name: string | RegExp): Promise<void> {
   return pressByRole('button', name);
+}
+
+/** React Navigation gives a bottom tab the role `button` on iOS and `tab` on Android. */
+export function openHomeTab(name: string): Promise<void> {
+  return pressByRole(Platform.OS === 'ios' ? 'button' : 'tab', name);
 }
 
 /** Replaces the text of the input. */

@@ -4,14 +4,19 @@ import { SCHEMA_1_BACKUP } from '../helpers/backupArchives';
 import { chooseBackupFile, saveBackupFile } from '../helpers/backupScreenActions';
 import { createTestServices } from '../helpers/createTestServices';
 import { renderApp } from '../helpers/renderApp';
-import { answerConfirmation, flushUpdates, pressButton } from '../helpers/screenActions';
+import {
+  answerConfirmation,
+  flushUpdates,
+  openHomeTab,
+  pressButton,
+} from '../helpers/screenActions';
 
 async function openSettings(lastBackupAt: string | null = null) {
   const services = await createTestServices();
   const records = await seedHousehold(services);
   services.settingsService.updateSettings({ lastBackupAt });
   await renderApp(services);
-  await pressButton('Settings');
+  await openHomeTab('Settings');
   return { ...services, ...records };
 }
 

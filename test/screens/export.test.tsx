@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createTestServices } from '../helpers/createTestServices';
 import { renderApp } from '../helpers/renderApp';
-import { flushUpdates, pressButton, pressByRole } from '../helpers/screenActions';
+import { flushUpdates, openHomeTab, pressButton, pressByRole } from '../helpers/screenActions';
 
 async function renderWithFridge(attachments = []) {
   const testServices = await createTestServices();
@@ -19,7 +19,7 @@ async function openMenuItem(menuItem) {
 }
 
 async function openSettingsRow(name) {
-  await pressButton('Settings');
+  await openHomeTab('Settings');
   await pressButton(name);
 }
 

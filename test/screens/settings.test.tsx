@@ -2,11 +2,18 @@ import { screen } from '@testing-library/react-native';
 import { ADVICE_DISCLAIMER, INDEPENDENCE_DISCLAIMER } from '../../src/constants/messages';
 import { DARK_COLORS } from '../../src/theme';
 import { renderApp } from '../helpers/renderApp';
-import { pickTime, pressButton, pressByRole, pressField, typeInto } from '../helpers/screenActions';
+import {
+  openHomeTab,
+  pickTime,
+  pressButton,
+  pressByRole,
+  pressField,
+  typeInto,
+} from '../helpers/screenActions';
 
 async function openSettings(options = {}) {
   const testServices = await renderApp(options);
-  await pressButton('Settings');
+  await openHomeTab('Settings');
   return testServices;
 }
 
@@ -33,7 +40,7 @@ test('a currency found by name becomes the currency of new appliances', async ()
   await typeInto('Search currencies', 'norw');
   await pressButton('Norwegian Krone, NOK');
 
-  await pressButton('Appliances');
+  await openHomeTab('Appliances');
   await pressButton('Add appliance');
 
   expect(await screen.findByRole('button', { name: 'Currency, NOK' })).toBeVisible();

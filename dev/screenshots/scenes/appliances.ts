@@ -2,8 +2,8 @@ import type { Page } from 'playwright-core';
 import { pickDateOrTime, pressButton, typeInto, waitForText } from '../../browser/pageActions';
 import type { Scene } from '../scene';
 
-const SAMPLE = { dataset: 'sample' };
-const LONGEST = { dataset: 'longest' };
+const SAMPLE = { dataset: 'sample' } as const;
+const LONGEST = { dataset: 'longest' } as const;
 
 async function openEditor(page: Page, applianceName: RegExp) {
   await pressButton(page, applianceName);

@@ -1,7 +1,11 @@
 import { pressButton, typeInto } from '../../browser/pageActions';
 import type { Scene } from '../scene';
 
-function createSearchScene(name: string, searchText: string, dataset = 'sample'): Scene {
+function createSearchScene(
+  name: string,
+  searchText: string,
+  dataset: 'sample' | 'longest' = 'sample',
+): Scene {
   return {
     name,
     parameters: { dataset },
