@@ -19,3 +19,5 @@ export const partSchema = z.object({
 
 export type PartInput = z.output<typeof partInputSchema>;
 export type Part = z.output<typeof partSchema>;
+
+export const PART_KIND_LABELS: Record<Part['kind'], string> = { filter: 'Filter', part: 'Part' };

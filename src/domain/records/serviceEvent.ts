@@ -29,3 +29,8 @@ export const serviceEventSchema = z.object({
 
 export type ServiceEventInput = z.output<typeof serviceEventInputSchema>;
 export type ServiceEvent = z.output<typeof serviceEventSchema>;
+
+export const EVENT_TYPE_LABELS: Record<ServiceEvent['type'], string> = {
+  maintenance: 'Maintenance',
+  repair: 'Repair',
+};

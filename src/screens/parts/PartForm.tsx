@@ -3,15 +3,15 @@ import { ActionButton } from '../../components/buttons/ActionButton';
 import { SegmentedField } from '../../components/forms/SegmentedField';
 import { TextField } from '../../components/forms/TextField';
 import { Notice } from '../../components/Notice';
-import { partInputSchema, type Part } from '../../domain/records/part';
+import { PART_KIND_LABELS, partInputSchema, type Part } from '../../domain/records/part';
 import { useServices } from '../../hooks/appContext';
 import { showConfirmationToast } from '../../hooks/toasts';
 import { useDeleteAction } from '../../hooks/useDeleteAction';
 import { useEditor, type Editor } from '../../hooks/useEditor';
 import { useZodForm } from '../../hooks/useZodForm';
-import { PART_KIND_DISPLAY, PART_KINDS } from './partKinds';
+import { PART_KINDS } from './partKinds';
 
-const KIND_OPTIONS = PART_KINDS.map(value => ({ value, label: PART_KIND_DISPLAY[value].label }));
+const KIND_OPTIONS = PART_KINDS.map(value => ({ value, label: PART_KIND_LABELS[value] }));
 
 function DeletePartButton({ part, editor }: { part: Part; editor: Editor }) {
   const { partService } = useServices();

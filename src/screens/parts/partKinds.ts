@@ -1,6 +1,6 @@
 export const PART_KINDS = ['filter', 'part'] as const;
 
 export const PART_KIND_DISPLAY = {
-  filter: { label: 'Filter', sectionTitle: 'Filters', icon: 'funnel-outline' },
-  part: { label: 'Part', sectionTitle: 'Parts', icon: 'cog-outline' },
+  filter: { sectionTitle: 'Filters', icon: 'funnel-outline' },
+  part: { sectionTitle: 'Parts', icon: 'cog-outline' },
 } as const;

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { formatCalendarDate } from '../../domain/dates/dateFormat';
 import { formatAmount } from '../../domain/money/amountFormat';
+import { EVENT_TYPE_LABELS } from '../../domain/records/serviceEvent';
 import { joinDetails } from '../../domain/textFormat';
 import type { TimelineEntry } from '../../domain/timeline';
 import { useDetailAppliance } from '../../hooks/useDetailAppliance';
 import { SearchMatchPill } from '../search/SearchMatchPill';
-import { EVENT_TYPE_DISPLAY } from './eventTypes';
 
 const MAX_NOTES_LINE_COUNT = 4;
 
@@ -26,7 +26,7 @@ export function EventDetails({ entry, isMatched }: { entry: TimelineEntry; isMat
         )}
       </View>
       <AppText variant="secondary">
-        {joinDetails([EVENT_TYPE_DISPLAY[type].label, formatCalendarDate(date), technician])}
+        {joinDetails([EVENT_TYPE_LABELS[type], formatCalendarDate(date), technician])}
       </AppText>
       {partsUsed !== null && (
         <AppText variant="secondary" numberOfLines={2}>

@@ -9,16 +9,13 @@ import { SuggestionChips } from '../../components/forms/SuggestionChips';
 import { TextField } from '../../components/forms/TextField';
 import { appendPart, suggestParts } from '../../domain/partsUsed';
 import type { Part } from '../../domain/records/part';
+import { EVENT_TYPE_LABELS } from '../../domain/records/serviceEvent';
 import { useToday } from '../../hooks/appContext';
 import type { EventEditorData } from '../../services/eventService';
 import type { EventFormState } from './eventFormSchema';
-import { EVENT_TYPE_DISPLAY } from './eventTypes';
 import { LinkedReminderField } from './LinkedReminderField';
 
-const TYPE_OPTIONS = Object.entries(EVENT_TYPE_DISPLAY).map(([value, { label }]) => ({
-  value,
-  label,
-}));
+const TYPE_OPTIONS = Object.entries(EVENT_TYPE_LABELS).map(([value, label]) => ({ value, label }));
 
 /** A suggestion is appended to the text, because one event can use several parts. */
 function PartsUsedField({ form, parts }: { form: EventFormState; parts: Part[] }) {

@@ -9,7 +9,11 @@ import type { TimelineEntry } from '../../domain/timeline';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { CARD_PADDING, GAP, TOUCH_TARGET_SIZE } from '../../styles/metrics';
 import { EventDetails } from './EventDetails';
-import { EVENT_TYPE_DISPLAY } from './eventTypes';
+
+const EVENT_TYPE_DISPLAY = {
+  maintenance: { icon: 'sparkles-outline', tone: 'primary' },
+  repair: { icon: 'construct-outline', tone: 'warning' },
+} as const;
 
 interface TimelineRowProps {
   entry: TimelineEntry;
