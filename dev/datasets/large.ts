@@ -103,7 +103,10 @@ function generateReminder(random: Random, applianceId: string, today: string): R
   };
 }
 
-/** Equal options give an equal household. It has no attachments, and also runs in Node. */
+/**
+ * Equal options give an equal household. It has no attachments, and also runs in Node. The first
+ * appliance has a long timeline: one event for each appliance in the household.
+ */
 export function createLargeHousehold(options: LargeHouseholdOptions): Household {
   const { applianceCount, partCount, eventCount, reminderCount, seed, today } = options;
   const random = createRandom(seed);
@@ -112,11 +115,15 @@ export function createLargeHousehold(options: LargeHouseholdOptions): Household 
   );
   const pickApplianceIds = (length: number) =>
     Array.from({ length }, () => random.pickItem(appliances).id);
+  const eventApplianceIds = [
+    ...appliances.slice(0, 1).flatMap(({ id }) => Array<string>(applianceCount).fill(id)),
+    ...pickApplianceIds(eventCount - applianceCount),
+  ];
 
   return {
     appliances,
     parts: pickApplianceIds(partCount).map((id, index) => generatePart(random, id, index)),
-    events: pickApplianceIds(eventCount).map(id => generateEvent(random, id, today)),
+    events: eventApplianceIds.map(id => generateEvent(random, id, today)),
     reminders: pickApplianceIds(reminderCount).map(id => generateReminder(random, id, today)),
     attachments: [],
   };
