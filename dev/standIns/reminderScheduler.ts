@@ -54,6 +54,7 @@ export function createReminderScheduler(clock: Clock, permission: NotificationPe
 
     async cancel(id: string): Promise<void> {
       scheduledById.delete(id);
+      deliveredById.delete(id);
     },
 
     async cancelAll(): Promise<void> {

@@ -1,11 +1,16 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { MAX_SCHEDULED_NOTIFICATIONS } from '../constants/limits';
 import { createId } from './ids';
 import type { Appliance } from './records/appliance';
 import type { Reminder } from './records/reminder';
 import { formatReminderTitle } from './reminderFormat';
 
 // A notification id is `<reminder id>@<due date>T<time>#<random suffix>`. The part before `#` shows
-// whether the reminder has moved since it was scheduled, so no scheduling state is stored. The
-// suffix prevents the reuse of a cancelled id, whose new trigger Android could erase.
+// whether the reminder has moved since it was scheduled. The suffix prevents the reuse of a
+// cancelled id, whose new trigger Android could erase.
+
+/** Android still lists a trigger whose alarm a force-stop cleared. An older one holds no alarm. */
+const MAX_DELIVERY_DELAY_MS = millisecondsInDay;
 
 export type ReminderOccurrence = Pick<Reminder, 'id' | 'dueDate' | 'timeOfDay'>;
 
@@ -18,12 +23,17 @@ export interface PlannedNotification {
   title: string;
   body: string;
   reminder: Reminder;
+  isPending: boolean;
 }
 
 interface PlanSources {
   upcomingReminders: UpcomingReminder[];
   overdueReminders: ReminderOccurrence[];
+  /** The ids that the system lists as not delivered yet. */
   pendingIds: string[];
+  /** The `fireAt` of each notification that was scheduled and has not been cancelled. */
+  fireTimesById: Record<string, number>;
+  timestamp: number;
 }
 
 function getOccurrenceKey({ id, dueDate, timeOfDay }: ReminderOccurrence): string {
@@ -35,25 +45,33 @@ function parseOccurrenceKey(notificationId: string): string {
 }
 
 /**
- * Returns the notifications to have scheduled and the pending ids to cancel. An overdue reminder
- * gets no new notification but keeps a pending one, which Android may still deliver.
+ * Returns the notifications to have scheduled and the ids to cancel. An overdue reminder gets no new
+ * notification but keeps its existing one, whether that is pending or delivered.
  */
-export function planNotifications({
-  upcomingReminders,
-  overdueReminders,
-  pendingIds,
-}: PlanSources) {
-  const pendingIdsByKey = new Map(pendingIds.map(id => [parseOccurrenceKey(id), id]));
-  const findPendingId = (reminder: ReminderOccurrence) =>
-    pendingIdsByKey.get(getOccurrenceKey(reminder));
+export function planNotifications(sources: PlanSources) {
+  const { upcomingReminders, overdueReminders, fireTimesById, timestamp } = sources;
+  const pendingIds = new Set(sources.pendingIds);
+  const knownIds = [...new Set([...Object.keys(fireTimesById), ...pendingIds])];
+  const knownIdsByKey = new Map(knownIds.map(id => [parseOccurrenceKey(id), id]));
+  const findKnownId = (reminder: ReminderOccurrence) =>
+    knownIdsByKey.get(getOccurrenceKey(reminder));
 
-  const notifications: PlannedNotification[] = upcomingReminders.map(reminder => ({
-    id: findPendingId(reminder) ?? `${getOccurrenceKey(reminder)}#${createId()}`,
-    title: formatReminderTitle(reminder, reminder.warrantyExpiry, reminder.dueDate),
-    body: reminder.applianceName,
-    reminder,
-  }));
-  const retainedIds = new Set([...upcomingReminders, ...overdueReminders].map(findPendingId));
+  const getElapsedMs = (id: string) => timestamp - (fireTimesById[id] ?? Infinity);
+  const isLate = (id: string) => pendingIds.has(id) && getElapsedMs(id) < MAX_DELIVERY_DELAY_MS;
+  const isDelivered = (id: string) => !pendingIds.has(id) && getElapsedMs(id) >= 0;
 
-  return { notifications, obsoleteIds: pendingIds.filter(id => !retainedIds.has(id)) };
+  const overdueIds = overdueReminders.flatMap(reminder => findKnownId(reminder) ?? []);
+  const capacity = Math.max(0, MAX_SCHEDULED_NOTIFICATIONS - overdueIds.filter(isLate).length);
+  const upcomingNotifications = upcomingReminders.slice(0, capacity).map(reminder => {
+    const id = findKnownId(reminder) ?? `${getOccurrenceKey(reminder)}#${createId()}`;
+    const title = formatReminderTitle(reminder, reminder.warrantyExpiry, reminder.dueDate);
+    return { id, title, body: reminder.applianceName, reminder, isPending: pendingIds.has(id) };
+  });
+  const retainedIds = new Set([...overdueIds, ...upcomingNotifications.map(({ id }) => id)]);
+
+  return {
+    // A move to an earlier time zone makes a reminder upcoming again after its delivery.
+    notifications: upcomingNotifications.filter(({ id }) => !isDelivered(id)),
+    obsoleteIds: knownIds.filter(id => !retainedIds.has(id)),
+  };
 }

@@ -14,7 +14,7 @@ export interface ReminderScheduler {
     body: string,
     data: NotificationData,
   ): Promise<void>;
-  /** Cancels the pending notification. Never follow it with `schedule` for the same `id`. */
+  /** Also removes a delivered notification. Never follow it with `schedule` for the same `id`. */
   cancel(id: string): Promise<void>;
   /** Cancels pending notifications and removes delivered ones. */
   cancelAll(): Promise<void>;
@@ -22,6 +22,6 @@ export interface ReminderScheduler {
   getScheduledIds(): Promise<string[]>;
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  /** Reports each press once, including one that arrived before the subscription. */
+  /** Reports one press per notification id, including one that arrived before the subscription. */
   subscribeToPress(listener: (data: NotificationData) => void): () => void;
 }

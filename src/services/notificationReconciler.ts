@@ -3,21 +3,35 @@ import { reminderTable } from '../database/reminderTable';
 import { toTimestamp } from '../domain/dates/localDateTime';
 import { planNotifications, type PlannedNotification } from '../domain/notificationPlan';
 import type { NotificationPermission } from '../platform/reminderScheduler';
+import { createFireTimeStore } from './notificationFireTimes';
 import type { ServiceContext } from './serviceContext';
 
 /** Makes the scheduled notifications match the database, which it only reads. */
 export function createNotificationReconciler(context: ServiceContext) {
   const { clock, database, logger, reminderScheduler } = context;
+  const { fireTimesById, saveFireTimes } = createFireTimeStore(context);
   // Android deletes a trigger asynchronously, so it can still list a cancelled id.
   const cancelledIds = new Set<string>();
   // Empty at launch, so the first run re-arms the alarms that a force-stop has cleared.
   const signaturesById = new Map<string, string>();
 
+  /** Resolves no ids after a failure; `fireTimesById` still prevents duplicates. */
+  async function listPendingIds(): Promise<string[]> {
+    try {
+      return (await reminderScheduler.getScheduledIds()).filter(id => !cancelledIds.has(id));
+    } catch (error) {
+      logger.logError('Listing the scheduled notifications failed', error);
+      return [];
+    }
+  }
+
   async function loadPlan() {
-    const scheduledIds = await reminderScheduler.getScheduledIds();
+    const pendingIds = await listPendingIds();
     const now = context.getLocalDateTime();
     return planNotifications({
-      pendingIds: scheduledIds.filter(id => !cancelledIds.has(id)),
+      pendingIds,
+      fireTimesById,
+      timestamp: clock.getTimestamp(),
       upcomingReminders: await reminderTable.listUpcoming(
         database,
         now,
@@ -31,18 +45,19 @@ export function createNotificationReconciler(context: ServiceContext) {
     try {
       await reminderScheduler.cancel(id);
       cancelledIds.add(id);
+      delete fireTimesById[id];
     } catch (error) {
       logger.logError(`Cancelling notification ${id} failed`, error);
     }
   }
 
   async function scheduleIfChanged(
-    { id, title, body, reminder }: PlannedNotification,
+    { id, title, body, reminder, isPending }: PlannedNotification,
     permission: NotificationPermission,
   ): Promise<void> {
     const timeZone = clock.getTimeZone();
     const signature = JSON.stringify([title, body, timeZone, permission]);
-    if (signaturesById.get(id) === signature) {
+    if (isPending && signaturesById.get(id) === signature) {
       return;
     }
     const fireAt = toTimestamp({ date: reminder.dueDate, time: reminder.timeOfDay }, timeZone);
@@ -52,6 +67,7 @@ export function createNotificationReconciler(context: ServiceContext) {
         applianceId: reminder.applianceId,
       });
       signaturesById.set(id, signature);
+      fireTimesById[id] = fireAt;
     }
   }
 
@@ -71,6 +87,7 @@ export function createNotificationReconciler(context: ServiceContext) {
           failedReminderIds.push(notification.reminder.id);
         }
       }
+      saveFireTimes();
       return failedReminderIds;
     },
   };

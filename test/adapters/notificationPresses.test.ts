@@ -14,8 +14,8 @@ let keyValueStore;
 let scheduler;
 let notification;
 
-async function scheduleNotification(fireAt) {
-  await scheduler.schedule('reminder', fireAt, 'Filter', 'Fridge', DATA);
+async function scheduleNotification(id) {
+  await scheduler.schedule(id, FIRE_AT, 'Filter', 'Fridge', DATA);
   return notifee.createTriggerNotification.mock.lastCall[0];
 }
 
@@ -23,7 +23,7 @@ async function setUpScheduler(platform) {
   resetNotifee(platform);
   keyValueStore = createKeyValueStore();
   scheduler = createReminderSchedulerAdapter(keyValueStore, logger);
-  notification = await scheduleNotification(FIRE_AT);
+  notification = await scheduleNotification('first');
 }
 
 function emitEvent(registrationName, type, eventNotification = notification) {
@@ -76,8 +76,8 @@ describe.each(['ios', 'android'])('on %s', platform => {
     expect(listener).not.toHaveBeenCalled();
   });
 
-  test('each delivery of a recurring reminder is reported', async () => {
-    const nextNotification = await scheduleNotification(FIRE_AT + 1);
+  test('each notification of one appliance is reported', async () => {
+    const nextNotification = await scheduleNotification('second');
     await subscribeListener();
 
     await emitEvent('onForegroundEvent', EventType.PRESS);

@@ -70,10 +70,10 @@ describe('schedule', () => {
   });
 });
 
-test('cancel cancels only the pending trigger', async () => {
+test('cancel covers the pending trigger and the delivered notification', async () => {
   await createScheduler('android').cancel('reminder');
 
-  expect(notifee.cancelTriggerNotification).toHaveBeenCalledWith('reminder');
+  expect(notifee.cancelNotification).toHaveBeenCalledWith('reminder');
 });
 
 describe('permission', () => {

@@ -60,6 +60,35 @@ describe('scheduling', () => {
     expect(schedule).toHaveBeenCalledTimes(1);
   });
 
+  test('a launch keeps the notification id', async () => {
+    const { reminderScheduler, relaunch } = await setUpScheduled();
+    const expectedIds = await reminderScheduler.getScheduledIds();
+
+    await (await relaunch()).notificationService.reconcileNotifications();
+
+    expect(await reminderScheduler.getScheduledIds()).toEqual(expectedIds);
+  });
+
+  test('a notification that the system does not list yet is not duplicated', async () => {
+    const { adapters, reminderScheduler, reconcile } = await setUpScheduled();
+    jest.spyOn(reminderScheduler, 'getScheduledIds').mockResolvedValueOnce([]);
+
+    await reconcile();
+
+    expect(listFireTimes(adapters)).toEqual(['2027-02-01T09:00']);
+  });
+
+  test('a launch without getScheduledIds schedules each reminder once', async () => {
+    const { adapters, createReminder, relaunch } = await setUpScheduled();
+    await createReminder({ dueDate: '2027-03-01' });
+    const { faults, notificationService } = await relaunch();
+    faults.failAt('reminderScheduler.getScheduledIds');
+
+    await notificationService.reconcileNotifications();
+
+    expect(listFireTimes(adapters)).toEqual(['2027-02-01T09:00', '2027-03-01T09:00']);
+  });
+
   test('an overdue reminder never fires again over five launches', async () => {
     let services = await setUpScheduled();
     const { clock, reminderScheduler } = services;
@@ -150,6 +179,44 @@ describe('cancelling', () => {
   });
 });
 
+describe('a delivered notification', () => {
+  async function setUpDelivered(options = {}) {
+    const { clock, reminderScheduler, reminder, relaunch } = await setUpScheduled({}, options);
+    clock.setDateTime('2027-02-01', '09:00');
+    reminderScheduler.deliverDueNotifications();
+    const services = await relaunch();
+    const reconcile = services.notificationService.reconcileNotifications;
+    return { ...services, clock, reminderScheduler, reminder, reconcile };
+  }
+
+  test('stays while its reminder is overdue', async () => {
+    const { reminderScheduler, reconcile } = await setUpDelivered();
+
+    await reconcile();
+
+    expect(reminderScheduler.listDelivered()).toHaveLength(1);
+  });
+
+  test.each(['completeReminder', 'deleteReminder'])('is removed after %s', async methodName => {
+    const { reminderService, reminderScheduler, reminder, reconcile } = await setUpDelivered();
+
+    await reminderService[methodName](reminder.id);
+    await reconcile();
+
+    expect(reminderScheduler.listDelivered()).toEqual([]);
+  });
+
+  test('does not fire again in a time zone where its time is still ahead', async () => {
+    const { adapters, clock, reconcile } = await setUpDelivered({ timeZone: 'Europe/Berlin' });
+
+    clock.setTimeZone('America/New_York');
+    await reconcile();
+    await reconcile();
+
+    expect(listFireTimes(adapters)).toEqual([]);
+  });
+});
+
 describe('time zones', () => {
   const NEW_YORK = { timeZone: 'America/New_York' };
 
@@ -214,6 +281,24 @@ describe('120 active reminders', () => {
     expect(listFireTimes(adapters)).toEqual(fireTimes.slice(10, 60));
   });
 
+  test('notifications that Android may deliver late count toward the 50', async () => {
+    const { adapters, clock, reconcile } = await setUpMany();
+
+    clock.setDateTime(dueDates[0], '09:30');
+    await reconcile();
+
+    expect(listFireTimes(adapters)).toEqual(fireTimes.slice(0, 50));
+  });
+
+  test('notifications that a force-stop left undelivered do not block the rest', async () => {
+    const { adapters, clock, reconcile } = await setUpMany();
+
+    clock.setDateTime(dueDates[59], '10:00');
+    await reconcile();
+
+    expect(listFireTimes(adapters)).toEqual(expect.arrayContaining(fireTimes.slice(60, 110)));
+  });
+
   test('one beyond the nearest 50 is not reported as unscheduled', async () => {
     const { notificationService, reminder } = await setUpMany();
 
@@ -244,6 +329,26 @@ describe('a scheduling failure', () => {
 
     expect(listFireTimes(adapters)).toEqual(['2027-04-01T09:00']);
   });
+});
+
+test('the fire time of a moved reminder is stored for the next launch', async () => {
+  const { reminderScheduler, editReminder, relaunch } = await setUpScheduled();
+  await editReminder({ dueDate: '2027-03-01' });
+  const expectedIds = await reminderScheduler.getScheduledIds();
+  jest.spyOn(reminderScheduler, 'getScheduledIds').mockResolvedValueOnce([]);
+
+  await (await relaunch()).notificationService.reconcileNotifications();
+
+  expect(await reminderScheduler.getScheduledIds()).toEqual(expectedIds);
+});
+
+test('a failure to store the fire times does not fail the run', async () => {
+  const { adapters, faults, editReminder } = await setUpScheduled();
+  faults.failAt('keyValueStore.setString');
+
+  await editReminder({ dueDate: '2027-03-01' });
+
+  expect(listFireTimes(adapters)).toEqual(['2027-03-01T09:00']);
 });
 
 describe('concurrency', () => {
@@ -285,7 +390,7 @@ describe('concurrency', () => {
 
   test('a failed run does not block the next one', async () => {
     const { faults, reconcile } = await setUpScheduled();
-    faults.failAt('reminderScheduler.getScheduledIds');
+    faults.failAt('sqlite.queryRows');
 
     await expect(reconcile()).rejects.toThrow();
     await expect(reconcile()).resolves.toBeUndefined();

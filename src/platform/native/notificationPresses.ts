@@ -5,17 +5,15 @@ import type { KeyValueStore } from '../keyValueStore';
 import type { Logger } from '../logger';
 import type { NotificationData } from '../reminderScheduler';
 
-const REPORTED_DELIVERIES_KEY = 'notifications.reportedDeliveryIds';
-const MAX_REPORTED_DELIVERY_COUNT = 20;
+const REPORTED_IDS_KEY = 'notifications.reportedIds';
+const MAX_REPORTED_ID_COUNT = 20;
 
-const payloadSchema = z.object({ applianceId: z.string(), deliveryId: z.string() });
-type Payload = z.output<typeof payloadSchema>;
+const notificationSchema = z.object({
+  id: z.string(),
+  data: z.object({ applianceId: z.string() }),
+});
+
 type PressListener = (data: NotificationData) => void;
-
-/** A recurring reminder reuses `id`, so `fireAt` distinguishes its deliveries. */
-export function createPayload(id: string, fireAt: number, data: NotificationData): Payload {
-  return { ...data, deliveryId: `${id}@${fireAt}` };
-}
 
 /**
  * Registers notifee's foreground and background handlers, and returns `subscribeToPress`.
@@ -28,12 +26,12 @@ export function registerPressHandlers(keyValueStore: KeyValueStore, logger: Logg
   // Android reports a cold-start press as an event and as the initial notification, and repeats
   // the latter when a later process reopens the task. The reported ids are therefore persisted.
   function reportPressOnce(notification: Notification): void {
-    const { deliveryId, ...data } = payloadSchema.parse(notification.data);
-    const reportedIds = keyValueStore.getString(REPORTED_DELIVERIES_KEY)?.split('\n') ?? [];
-    if (!reportedIds.includes(deliveryId)) {
+    const { id, data } = notificationSchema.parse(notification);
+    const reportedIds = keyValueStore.getString(REPORTED_IDS_KEY)?.split('\n') ?? [];
+    if (!reportedIds.includes(id)) {
       listeners.forEach(listener => listener(data));
-      const recentIds = [...reportedIds, deliveryId].slice(-MAX_REPORTED_DELIVERY_COUNT);
-      keyValueStore.setString(REPORTED_DELIVERIES_KEY, recentIds.join('\n'));
+      const recentIds = [...reportedIds, id].slice(-MAX_REPORTED_ID_COUNT);
+      keyValueStore.setString(REPORTED_IDS_KEY, recentIds.join('\n'));
     }
   }
 

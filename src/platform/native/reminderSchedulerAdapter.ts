@@ -8,7 +8,7 @@ import { Platform } from 'react-native';
 import type { KeyValueStore } from '../keyValueStore';
 import type { Logger } from '../logger';
 import type { NotificationPermission, ReminderScheduler } from '../reminderScheduler';
-import { createPayload, registerPressHandlers } from './notificationPresses';
+import { registerPressHandlers } from './notificationPresses';
 
 /** Without `sound`, Android creates a silent channel, and the app cannot change it afterwards. */
 const REMINDER_CHANNEL = { id: 'reminders', name: 'Reminders', sound: 'default' };
@@ -56,7 +56,7 @@ export function createReminderSchedulerAdapter(
           id,
           title: toNotificationText(title),
           body: toNotificationText(body),
-          data: createPayload(id, fireAt, data),
+          data: { ...data },
           android: {
             channelId: REMINDER_CHANNEL.id,
             smallIcon: 'ic_notification',
@@ -74,7 +74,7 @@ export function createReminderSchedulerAdapter(
       );
     },
 
-    cancel: id => notifee.cancelTriggerNotification(id),
+    cancel: id => notifee.cancelNotification(id),
     cancelAll: () => notifee.cancelAllNotifications(),
     getScheduledIds: () => notifee.getTriggerNotificationIds(),
     permission: async () => toPermission(await notifee.getNotificationSettings()),

@@ -9,7 +9,7 @@ const { default: validateTrigger } = jest.requireActual(
 
 export const notifee = {
   cancelAllNotifications: jest.fn(),
-  cancelTriggerNotification: jest.fn(),
+  cancelNotification: jest.fn(),
   createChannel: jest.fn(),
   createTriggerNotification: jest.fn(),
   getInitialNotification: jest.fn(),
