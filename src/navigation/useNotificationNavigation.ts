@@ -1,9 +1,18 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
-import { useServices } from '../hooks/appContext';
+import { useAdapters, useServices } from '../hooks/appContext';
 import type { RootNavigation, RootStackParams } from './routes';
 
 type RootRoute = ReturnType<RootNavigation['getState']>['routes'][number];
+
+interface PendingPress {
+  applianceId: string;
+  timestamp: number;
+}
+
+/** An older press is discarded, because the user no longer expects it to change the screen. */
+const DEFERRED_PRESS_TIMEOUT_MS = 2 * millisecondsInMinute;
 
 /**
  * What a notification press does while a route is on top: open the appliance over it, close the
@@ -35,26 +44,33 @@ const PRESS_POLICIES: Record<keyof RootStackParams, 'open' | 'close' | 'defer'> 
 export function useNotificationNavigation(): void {
   const navigation = useNavigation<RootNavigation>();
   const { notificationService } = useServices();
-  const [applianceId, setApplianceId] = useState<string | null>(null);
+  const { clock } = useAdapters();
+  const [press, setPress] = useState<PendingPress | null>(null);
   // Without a pending press the selection is constant, so navigating does not re-render the caller.
   const topRoute = useNavigationState<RootStackParams, RootRoute | undefined>(state =>
-    applianceId === null ? undefined : state.routes[state.index],
+    press === null ? undefined : state.routes[state.index],
   );
 
   useEffect(
-    () => notificationService.subscribeToPress(data => setApplianceId(data.applianceId)),
-    [notificationService],
+    () =>
+      notificationService.subscribeToPress(({ applianceId }) =>
+        setPress({ applianceId, timestamp: clock.getTimestamp() }),
+      ),
+    [notificationService, clock],
   );
 
   useEffect(() => {
-    if (applianceId === null || topRoute === undefined) {
+    if (press === null || topRoute === undefined) {
       return;
     }
     const policy = PRESS_POLICIES[topRoute.name];
-    if (policy === 'close') {
+    if (clock.getTimestamp() - press.timestamp > DEFERRED_PRESS_TIMEOUT_MS) {
+      setPress(null);
+    } else if (policy === 'close') {
       navigation.goBack();
     } else if (policy === 'open') {
-      setApplianceId(null);
+      setPress(null);
+      const { applianceId } = press;
       const { name, params } = topRoute;
       const isAlreadyOpen =
         name === 'ApplianceDetail' &&
@@ -64,5 +80,5 @@ export function useNotificationNavigation(): void {
       const openRoute = isAlreadyOpen ? navigation.navigate : navigation.push;
       openRoute('ApplianceDetail', { applianceId, screen: 'Info' });
     }
-  }, [applianceId, topRoute, navigation]);
+  }, [press, topRoute, navigation, clock]);
 }

@@ -88,6 +88,18 @@ test('a press waits until an open editor is closed', async () => {
   expect(screen.getByText('FRIDGE-1')).toBeOnTheScreen();
 });
 
+test('a press is discarded when the editor stays open for several minutes', async () => {
+  const { adapters } = await renderWithAppliances([APPLIANCES[0]]);
+  await openNewReminder();
+  await typeInto('Title', 'Descale');
+  await pressNotification(adapters, 'fridge');
+
+  adapters.clock.setDateTime('2027-01-10', '08:05');
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'Reminders' })).toBeOnTheScreen();
+});
+
 test('a press does not interrupt the restore sheet', async () => {
   const { adapters } = await renderApp();
   await pressButton('Restore a backup');
