@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { strToU8 } from 'fflate';
+import { Image } from 'react-native';
 import { createPdfDocument } from '../../dev/datasets/pdfDocument';
 import type { Attachment } from '../../src/domain/records/attachment';
 import { openFridgeTab } from '../helpers/attachmentActions';
@@ -41,6 +42,17 @@ test('an image that fails to decode is reported as unreadable', async () => {
   });
 
   expect(screen.getByText('This file can’t be shown')).toBeOnTheScreen();
+});
+
+test.each([
+  ['a 12-megapixel photo is decoded at full resolution', 4032, 3024, 'none'],
+  ['a 50-megapixel photo is downsampled', 8160, 6120, 'scale'],
+])('%s', async (_name, width, height, resizeMethod) => {
+  jest.spyOn(Image, 'getSize').mockImplementationOnce((_uri, onSize) => onSize(width, height));
+
+  await openViewer({ mimeType: 'image/jpeg' });
+
+  expect(screen.getByRole('img', { name: 'Bill' })).toHaveProp('resizeMethod', resizeMethod);
 });
 
 test('a missing file is reported and cannot be shared', async () => {

@@ -1,47 +1,20 @@
-import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
 import { makeStyles } from '@rneui/themed';
 import { useState } from 'react';
-import { Image, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { StateMessage } from '../../components/StateMessage';
 import { isImageType } from '../../domain/fileTypes';
 import type { Attachment } from '../../domain/records/attachment';
 import { useAdapters, useServices } from '../../hooks/appContext';
 import { GAP, MAX_BAR_FONT_SCALE, PILL_RADIUS } from '../../styles/metrics';
+import { ZoomableImage } from './ZoomableImage';
 
-const MAX_ZOOM = 6;
-
-interface FileViewProps {
+interface PagedDocumentProps {
   uri: string;
   onError(error: unknown): void;
 }
 
-function ZoomableImage({ uri, label, onError }: FileViewProps & { label: string }) {
-  const styles = useStyles();
-
-  return (
-    <ReactNativeZoomableView
-      minZoom={1}
-      maxZoom={MAX_ZOOM}
-      zoomStep={1.5}
-      visualTouchFeedbackEnabled={false}
-    >
-      <Image
-        accessible
-        role="img"
-        aria-label={label}
-        source={{ uri }}
-        resizeMode="contain"
-        // By default Android decodes a local file at the size of the view, too small to zoom into.
-        resizeMethod="scale"
-        onError={event => onError(event.nativeEvent.error)}
-        style={styles.image}
-      />
-    </ReactNativeZoomableView>
-  );
-}
-
-function PagedDocument({ uri, onError }: FileViewProps) {
+function PagedDocument({ uri, onError }: PagedDocumentProps) {
   const styles = useStyles();
   const { PdfView } = useAdapters().views;
   const [pageLabel, setPageLabel] = useState('Opening…');
@@ -111,7 +84,6 @@ export function ViewerContent({ attachment, isFileMissing }: ViewerContentProps)
 
 const useStyles = makeStyles(({ colors }) => ({
   canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.inputBackground },
-  image: { width: '100%', height: '100%' },
   pagePill: {
     position: 'absolute',
     bottom: GAP,
