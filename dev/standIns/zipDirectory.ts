@@ -6,11 +6,15 @@ const ENTRY_HEADER = {
   signature: 0x02014b50,
   length: 46,
   flags: 8,
+  crc32: 16,
   uncompressedSize: 24,
   nameLength: 28,
   extraLength: 30,
   commentLength: 32,
 };
+const FLAGS = { encrypted: 0x1, utf8: 0x800 };
+
+type ZipEntry = ArchiveEntry & { crc32: number };
 
 function findEndRecord(view: DataView): number {
   for (let offset = view.byteLength - END_RECORD.length; offset >= 0; offset -= 1) {
@@ -21,14 +25,14 @@ function findEndRecord(view: DataView): number {
   throw new Error('The file has no zip end of central directory record');
 }
 
-/** Reads the central directory, because fflate does not expose the encryption flag. */
-export function readZipDirectory(bytes: Uint8Array): ArchiveEntry[] {
+/** Reads the central directory, because fflate exposes neither the encryption flag nor the CRC-32. */
+export function readZipDirectory(bytes: Uint8Array): ZipEntry[] {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
   const endRecordOffset = findEndRecord(view);
   let offset = view.getUint32(endRecordOffset + END_RECORD.directoryOffset, true);
   const endOffset = offset + view.getUint32(endRecordOffset + END_RECORD.directorySize, true);
   const readUint16 = (fieldOffset: number) => view.getUint16(offset + fieldOffset, true);
-  const entries: ArchiveEntry[] = [];
+  const entries: ZipEntry[] = [];
 
   while (offset < endOffset) {
     if (view.getUint32(offset, true) !== ENTRY_HEADER.signature) {
@@ -36,13 +40,15 @@ export function readZipDirectory(bytes: Uint8Array): ArchiveEntry[] {
     }
     const nameOffset = offset + ENTRY_HEADER.length;
     const nameEndOffset = nameOffset + readUint16(ENTRY_HEADER.nameLength);
-    const path = strFromU8(bytes.subarray(nameOffset, nameEndOffset));
+    const hasFlag = (flag: number) => Math.floor(readUint16(ENTRY_HEADER.flags) / flag) % 2 === 1;
+    // fflate extracts a name without the UTF-8 flag as Latin-1, and both names must be equal.
+    const path = strFromU8(bytes.subarray(nameOffset, nameEndOffset), !hasFlag(FLAGS.utf8));
     entries.push({
       path,
       sizeBytes: view.getUint32(offset + ENTRY_HEADER.uncompressedSize, true),
+      crc32: view.getUint32(offset + ENTRY_HEADER.crc32, true),
       isDirectory: path.endsWith('/'),
-      // The encryption flag is the lowest bit.
-      isEncrypted: readUint16(ENTRY_HEADER.flags) % 2 === 1,
+      isEncrypted: hasFlag(FLAGS.encrypted),
     });
     offset =
       nameEndOffset + readUint16(ENTRY_HEADER.extraLength) + readUint16(ENTRY_HEADER.commentLength);

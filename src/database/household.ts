@@ -18,6 +18,14 @@ export async function readHousehold(reader: SqlReader): Promise<Household> {
   };
 }
 
+/** Resolves the earliest `createdAt` of an appliance, or `null` when there is none. */
+export async function findHouseholdCreatedAt(reader: SqlReader): Promise<string | null> {
+  const [row] = await reader.queryRows<{ createdAt: string | null }>(
+    'SELECT MIN(createdAt) AS createdAt FROM appliances',
+  );
+  return row?.createdAt ?? null;
+}
+
 /** Deletes referencing tables first, so no foreign key action has rows to process. */
 export function buildDeleteHousehold(): SqlCommand[] {
   return [attachmentTable, eventTable, reminderTable, partTable, applianceTable].map(table =>

@@ -22,10 +22,13 @@ export interface Archiver {
   ): Promise<void>;
   /** Rejects when `archivePath` is not a readable zip archive. */
   listEntries(archivePath: string): Promise<ArchiveEntry[]>;
-  /** Extracts `entryPaths`. It can resolve with truncated output, so callers verify the sizes. */
+  /**
+   * Extracts `selectedPath`: one file, or everything under a directory. It rejects when no entry
+   * matches or a CRC-32 differs, but can resolve with truncated output, so callers verify the sizes.
+   */
   extractEntries(
     archivePath: string,
-    entryPaths: string[],
+    selectedPath: string,
     outputDirectory: string,
     onProgress: ProgressListener,
   ): Promise<void>;

@@ -10,16 +10,16 @@ import {
   type AttachmentInput,
 } from '../domain/records/attachment';
 import type { PickedFile } from '../platform/filePicker';
+import { assertFreeSpace } from '../platform/freeSpace';
 import type { SqlCommand } from '../platform/sqlite';
 import type { ServiceContext } from './serviceContext';
 import {
   createRelPath,
-  deleteAttachmentFiles,
   getAttachmentFilesDirectory,
   getAttachmentPath,
 } from './storage/attachmentFiles';
 import { runBestEffort } from './storage/bestEffort';
-import { assertFreeSpace } from './storage/freeSpace';
+import { deleteOrphanFiles } from './storage/orphanFiles';
 
 /** A picker's temporary copy, with a supported type and size. */
 export type ValidatedFile = PickedFile & Pick<Attachment, 'mimeType' | 'sizeBytes'>;
@@ -99,7 +99,8 @@ export async function commitWithDrafts(
     }
     await database.commit([...commands, attachmentTable.buildInsert(attachments)]);
   } catch (error) {
-    await deleteAttachmentFiles(context, attachments);
+    // The database decides which files are unused, because an error can also follow the commit.
+    await deleteOrphanFiles(context);
     throw error;
   }
   const pickedFiles = drafts.map(draft => draft.file);

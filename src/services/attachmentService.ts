@@ -9,6 +9,7 @@ import {
   type AttachmentInput,
 } from '../domain/records/attachment';
 import type { PickedFile } from '../platform/filePicker';
+import { assertFreeSpace } from '../platform/freeSpace';
 import type { SharedFile } from '../platform/shareSheet';
 import {
   commitWithDrafts,
@@ -23,7 +24,6 @@ import {
   getAttachmentPath,
   getAttachmentUri,
 } from './storage/attachmentFiles';
-import { assertFreeSpace } from './storage/freeSpace';
 import { createTemporaryDirectory } from './storage/temporaryFiles';
 
 export type AttachmentSource = 'camera' | 'photos' | 'documents';

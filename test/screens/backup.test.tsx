@@ -37,6 +37,19 @@ describe('the Create backup row', () => {
     expect(await screen.findByText(expectedText)).toBeVisible();
   });
 
+  test('warns when every appliance was added after the last backup', async () => {
+    const services = await createTestServices();
+    services.settingsService.updateSettings({ lastBackupAt: '2027-01-08T08:00:00.000Z' });
+    await services.createAppliance({ createdAt: '2027-01-09T08:00:00.000Z' });
+    await renderApp(services);
+
+    await openHomeTab('Settings');
+
+    expect(
+      await screen.findByText('These records aren’t in your Jan 8, 2027 backup'),
+    ).toBeVisible();
+  });
+
   test('shows the date of a confirmed save', async () => {
     await saveBackupFile(await openSettings());
 

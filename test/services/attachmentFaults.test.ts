@@ -122,3 +122,15 @@ test('an attachment is saved even if its temporary copy cannot be deleted', asyn
 
   expect((await readState(services)).attachments).toHaveLength(1);
 });
+
+test('an error after the commit keeps the committed attachment’s file', async () => {
+  const services = await createSeededServices();
+  const draft = await pickDraft(services);
+  services.changeNotifier.subscribeToChanges(() => {
+    throw new Error('The listener failed');
+  });
+
+  await Promise.allSettled([services.attachmentService.addAttachment(applianceId, draft)]);
+
+  expect((await readState(services)).attachments).toHaveLength(3);
+});

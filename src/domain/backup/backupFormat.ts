@@ -13,6 +13,7 @@ import { settingsSchema } from '../settings';
 export const BACKUP_FORMAT_VERSION = 1;
 export const MANIFEST_ENTRY = 'manifest.json';
 export const DATA_ENTRY = 'data.json';
+export const FILES_ENTRY = 'files/';
 
 export const manifestSchema = z.object({
   formatVersion: z.int().min(1),

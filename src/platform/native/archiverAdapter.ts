@@ -45,16 +45,13 @@ export function createArchiverAdapter(fileSystem: FileSystem, logger: Logger): A
       }));
     },
 
-    extractEntries: (archivePath, entryPaths, outputDirectory, onProgress) =>
+    extractEntries: (archivePath, selectedPath, outputDirectory, onProgress) =>
       mutex.runExclusive(async () => {
-        // The library rejects an empty `entries` list.
-        if (entryPaths.length === 0) {
-          return;
-        }
         // `progress` is NaN when the selected entries total zero bytes.
         const subscription = subscribe(({ progress }) => onProgress(progress || 0));
         try {
-          await unzip(archivePath, outputDirectory, { entries: entryPaths });
+          // The library compares every entry with every item of `entries`, so it gets only one.
+          await unzip(archivePath, outputDirectory, { entries: [selectedPath] });
         } catch (error) {
           await rethrowGenericWriteError(error);
         } finally {

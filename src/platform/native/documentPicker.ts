@@ -9,9 +9,10 @@ import { Platform } from 'react-native';
 import { FileTooLargeError } from '../../domain/errors';
 import type { DocumentRequest, PickedFile } from '../filePicker';
 import type { FileSystem } from '../fileSystem';
+import { assertFreeSpace } from '../freeSpace';
 import { createCopyName, listCopyDirectories } from './documentCopies';
 import { toFilePath } from './fileUri';
-import { assertFreeBytes, rethrowGenericWriteError } from './freeSpace';
+import { rethrowGenericWriteError } from './freeSpace';
 import { getErrorCode } from './nativeErrors';
 import { deleteTemporaryEntries } from './temporaryDirectory';
 
@@ -62,7 +63,7 @@ export function createDocumentPicker(fileSystem: FileSystem) {
 
   return {
     async pickDocument(request: DocumentRequest): Promise<PickedFile | null> {
-      await assertFreeBytes();
+      await assertFreeSpace(fileSystem);
       const response = await presentPicker(request);
       if (!response) {
         return null;
@@ -75,7 +76,7 @@ export function createDocumentPicker(fileSystem: FileSystem) {
           throw new FileTooLargeError(sizeBytes, request.maxSizeBytes);
         }
         // On a full disk, Android's `keepLocalCopy` throws outside its error handler.
-        await assertFreeBytes(isImportedCopy ? 0 : sizeBytes);
+        await assertFreeSpace(fileSystem, isImportedCopy ? 0 : sizeBytes);
         return { path: await copyToCache(response.uri), name: response.name };
       } catch (error) {
         if (isImportedCopy) {

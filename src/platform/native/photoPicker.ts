@@ -9,8 +9,9 @@ import { CameraUnavailableError, PermissionDeniedError } from '../../domain/erro
 import type { Device } from '../device';
 import type { PickedFile } from '../filePicker';
 import type { FileSystem } from '../fileSystem';
+import { assertFreeSpace } from '../freeSpace';
 import { toFilePath } from './fileUri';
-import { assertFreeBytes, rethrowGenericWriteError } from './freeSpace';
+import { rethrowGenericWriteError } from './freeSpace';
 import { deleteTemporaryEntries } from './temporaryDirectory';
 
 /** Keeps the small print of a photographed receipt legible. */
@@ -36,7 +37,7 @@ export function createPhotoPicker(fileSystem: FileSystem, device: Device) {
       await rethrowGenericWriteError(new Error(`The image picker did not write ${path}`));
     }
     if (sizeBytes === 0) {
-      await assertFreeBytes().catch(async error => {
+      await assertFreeSpace(fileSystem).catch(async error => {
         await fileSystem.deletePath(path);
         throw error;
       });
@@ -74,7 +75,7 @@ export function createPhotoPicker(fileSystem: FileSystem, device: Device) {
       if (device.isCameraDenied()) {
         throw new PermissionDeniedError('camera');
       }
-      await assertFreeBytes();
+      await assertFreeSpace(fileSystem);
       const photo = await readResponse(await launchCamera(PHOTO_OPTIONS), 'camera');
       // The first permission prompt appears over the open camera, so its answer is known only now.
       if (device.isCameraDenied()) {
@@ -87,7 +88,7 @@ export function createPhotoPicker(fileSystem: FileSystem, device: Device) {
     },
 
     async pickPhoto(): Promise<PickedFile | null> {
-      await assertFreeBytes();
+      await assertFreeSpace(fileSystem);
       return readResponse(await launchImageLibrary(PHOTO_OPTIONS), 'photos');
     },
 

@@ -1,36 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
 import { ListRow } from '../../components/ListRow';
-import { isBackupOverdue } from '../../domain/backup/backupAge';
-import type { CalendarDate } from '../../domain/dates/calendarDate';
+import { isBackupOlderThanHousehold, isBackupOverdue } from '../../domain/backup/backupAge';
 import { formatCalendarDate } from '../../domain/dates/dateFormat';
 import { toLocalDateTime } from '../../domain/dates/localDateTime';
 import { useAppStore, useServices, useToday } from '../../hooks/appContext';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 
-function describeLastBackup(lastBackupDate: CalendarDate | null, isOverdue: boolean): string {
+function useBackupStatus(): { text: string; isWarning: boolean } {
+  const { backupService } = useServices();
+  const householdCreatedAt = useServiceQuery(backupService.findHouseholdCreatedAt).data ?? null;
+  const lastBackupAt = useAppStore(state => state.settings.lastBackupAt);
+  const timeZone = useAppStore(state => state.timeZone);
+  const lastBackupDate = lastBackupAt && toLocalDateTime(Date.parse(lastBackupAt), timeZone).date;
+  const isOverdue = isBackupOverdue(householdCreatedAt !== null, lastBackupDate, useToday());
+
   if (lastBackupDate === null) {
-    return isOverdue ? 'Not backed up from this phone yet' : 'No backup saved yet';
+    const text = isOverdue ? 'Not backed up from this phone yet' : 'No backup saved yet';
+    return { text, isWarning: isOverdue };
   }
   const dateText = formatCalendarDate(lastBackupDate);
-  return isOverdue ? `No backup since ${dateText}` : `Last backup ${dateText}`;
+  if (isBackupOlderThanHousehold(lastBackupAt, householdCreatedAt)) {
+    return { text: `These records aren’t in your ${dateText} backup`, isWarning: true };
+  }
+  const text = isOverdue ? `No backup since ${dateText}` : `Last backup ${dateText}`;
+  return { text, isWarning: isOverdue };
 }
 
 export function CreateBackupRow() {
   const navigation = useNavigation();
-  const { applianceService } = useServices();
-  const applianceCount = useServiceQuery(applianceService.countAppliances).data ?? 0;
-  const lastBackupDate = useAppStore(({ settings: { lastBackupAt }, timeZone }) =>
-    lastBackupAt === null ? null : toLocalDateTime(Date.parse(lastBackupAt), timeZone).date,
-  );
-  const isOverdue = isBackupOverdue(applianceCount, lastBackupDate, useToday());
+  const { text, isWarning } = useBackupStatus();
 
   return (
     <ListRow
       title="Create backup"
-      subtitle={describeLastBackup(lastBackupDate, isOverdue)}
-      subtitleColor={isOverdue ? 'warning' : undefined}
-      icon={isOverdue ? 'warning-outline' : 'archive-outline'}
-      tone={isOverdue ? 'warning' : 'primary'}
+      subtitle={text}
+      subtitleColor={isWarning ? 'warning' : undefined}
+      icon={isWarning ? 'warning-outline' : 'archive-outline'}
+      tone={isWarning ? 'warning' : 'primary'}
       onPress={() => navigation.navigate('CreateBackup')}
     />
   );

@@ -7,18 +7,17 @@ import { normalizeEntryPath } from './archiveIndex';
 
 interface ExtractionRequest {
   archivePath: string;
-  entries: ArchiveEntry[];
+  selectedPath: string;
   outputDirectory: string;
   onProgress?: ProgressListener;
 }
 
 export async function extractEntries(
   { archiver }: ServiceContext,
-  { archivePath, entries, outputDirectory, onProgress = () => {} }: ExtractionRequest,
+  { archivePath, selectedPath, outputDirectory, onProgress = () => {} }: ExtractionRequest,
 ): Promise<void> {
-  const entryPaths = entries.map(({ path }) => path);
   try {
-    await archiver.extractEntries(archivePath, entryPaths, outputDirectory, onProgress);
+    await archiver.extractEntries(archivePath, selectedPath, outputDirectory, onProgress);
   } catch (cause) {
     if (cause instanceof StorageFullError) {
       throw cause;

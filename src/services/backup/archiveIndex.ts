@@ -1,10 +1,14 @@
 import { MAX_BACKUP_ENTRY_COUNT } from '../../constants/limits';
 import { InvalidBackupError } from '../../domain/backup/backupErrors';
-import { MANIFEST_ENTRY } from '../../domain/backup/backupFormat';
+import { FILES_ENTRY, MANIFEST_ENTRY } from '../../domain/backup/backupFormat';
 import type { ArchiveEntry } from '../../platform/archiver';
 
-/** An archive's files by their path relative to the directory that holds the manifest. */
-export type ArchiveIndex = Map<string, ArchiveEntry>;
+export interface ArchiveIndex {
+  /** The archive's files by their path relative to the directory that holds the manifest. */
+  entriesByPath: Map<string, ArchiveEntry>;
+  /** The full path of `files/`, and the declared size of everything in it, unrelated files too. */
+  filesDirectory: { path: string; sizeBytes: number };
+}
 
 /** An absolute path, a drive letter or a `..` segment. */
 const UNSAFE_PATH_PATTERN = /^\/|^[a-z]:\/|(^|\/)\.\.(\/|$)/i;
@@ -50,6 +54,13 @@ function findRootPrefix(paths: string[]): string {
   return manifestPath.slice(0, -MANIFEST_ENTRY.length);
 }
 
+function measureDirectory(entries: ArchiveEntry[], path: string) {
+  const sizeBytes = entries
+    .filter(entry => normalizeEntryPath(entry).startsWith(path))
+    .reduce((totalBytes, entry) => totalBytes + entry.sizeBytes, 0);
+  return { path, sizeBytes };
+}
+
 export function buildArchiveIndex(entries: ArchiveEntry[]): ArchiveIndex {
   const contentEntries = listContentEntries(entries);
   if (contentEntries.length > MAX_BACKUP_ENTRY_COUNT) {
@@ -61,16 +72,16 @@ export function buildArchiveIndex(entries: ArchiveEntry[]): ArchiveIndex {
   entries.forEach(assertExtractable);
 
   const rootPrefix = findRootPrefix(contentEntries.map(normalizeEntryPath));
-  const index: ArchiveIndex = new Map();
+  const entriesByPath = new Map<string, ArchiveEntry>();
   for (const entry of contentEntries) {
     const path = normalizeEntryPath(entry);
     if (path.startsWith(rootPrefix)) {
       const relativePath = path.slice(rootPrefix.length);
-      if (index.has(relativePath)) {
+      if (entriesByPath.has(relativePath)) {
         throw new InvalidBackupError('duplicateEntry', `Two entries have path ${path}`);
       }
-      index.set(relativePath, entry);
+      entriesByPath.set(relativePath, entry);
     }
   }
-  return index;
+  return { entriesByPath, filesDirectory: measureDirectory(entries, rootPrefix + FILES_ENTRY) };
 }

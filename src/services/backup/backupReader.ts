@@ -11,13 +11,13 @@ import { parseBackupData, parseManifest } from '../../domain/backup/backupParser
 import { InvalidEncodingError } from '../../domain/errors';
 import type { Attachment } from '../../domain/records/attachment';
 import type { ArchiveEntry } from '../../platform/archiver';
+import { assertFreeSpace } from '../../platform/freeSpace';
 import type { ServiceContext } from '../serviceContext';
-import { assertFreeSpace } from '../storage/freeSpace';
 import { extractEntries, findExtractedFile } from './archiveExtraction';
 import { buildArchiveIndex, type ArchiveIndex } from './archiveIndex';
 import { runInWorkingDirectory } from './workingDirectory';
 
-export interface ArchivedAttachment {
+interface ArchivedAttachment {
   attachment: Attachment;
   entry: ArchiveEntry;
 }
@@ -26,6 +26,8 @@ export interface ValidatedBackup {
   manifest: BackupManifest;
   data: BackupData;
   archivedAttachments: ArchivedAttachment[];
+  /** The archive's directory that holds the attachments. */
+  filesPath: string;
   /** The free space that restoring it takes. */
   requiredBytes: number;
 }
@@ -52,9 +54,12 @@ async function listArchiveEntries({ archiver, fileSystem }: ServiceContext, arch
   try {
     return await archiver.listEntries(archivePath);
   } catch (cause) {
-    // The library's error codes differ by platform. A truncated zip still has its first header.
+    // The library's error codes differ by platform. A truncated zip starts with the signature,
+    // or is empty: Android creates the destination of a save before it writes to it.
     const header = await fileSystem.readFileHeader(archivePath, ZIP_SIGNATURE.length);
-    const reason = String.fromCharCode(...header) === ZIP_SIGNATURE ? 'truncated' : 'notZip';
+    const reason = ZIP_SIGNATURE.startsWith(String.fromCharCode(...header))
+      ? 'truncated'
+      : 'notZip';
     throw new InvalidBackupError(reason, `Listing ${archivePath} failed`, { cause });
   }
 }
@@ -67,7 +72,7 @@ async function readJsonEntry(
 ): Promise<{ json: unknown; sizeBytes: number }> {
   const { fileSystem } = context;
   const { maxSizeBytes, missingReason, oversizeReason, invalidReason } = JSON_ENTRY_RULES[name];
-  const entry = index.get(name);
+  const entry = index.entriesByPath.get(name);
   if (entry === undefined) {
     throw new InvalidBackupError(missingReason, `The archive has no ${name}`);
   }
@@ -78,7 +83,7 @@ async function readJsonEntry(
   await assertFreeSpace(fileSystem, sizeBytes);
 
   return runInWorkingDirectory(context, async outputDirectory => {
-    await extractEntries(context, { archivePath, entries: [entry], outputDirectory });
+    await extractEntries(context, { archivePath, selectedPath: entry.path, outputDirectory });
     const file = await findExtractedFile(fileSystem, outputDirectory, entry);
     if (file?.sizeBytes !== sizeBytes) {
       throw new InvalidBackupError(
@@ -99,7 +104,7 @@ async function readJsonEntry(
 }
 
 function getArchivedAttachment(index: ArchiveIndex, attachment: Attachment): ArchivedAttachment {
-  const entry = index.get(attachment.relPath);
+  const entry = index.entriesByPath.get(attachment.relPath);
   if (entry?.sizeBytes !== attachment.sizeBytes) {
     throw new InvalidBackupFileError(attachment, entry?.sizeBytes ?? null);
   }
@@ -121,7 +126,8 @@ export async function readBackup(
     manifest,
     data,
     archivedAttachments: data.attachments.map(record => getArchivedAttachment(index, record)),
+    filesPath: index.filesDirectory.path,
     // The rows and the transaction's journal each take about as much space as their JSON.
-    requiredBytes: manifest.totalBytes + 2 * dataFile.sizeBytes,
+    requiredBytes: index.filesDirectory.sizeBytes + 2 * dataFile.sizeBytes,
   };
 }

@@ -1,3 +1,4 @@
+import { findHouseholdCreatedAt } from '../../database/household';
 import type { BackupManifest } from '../../domain/backup/backupFormat';
 import type { ProgressListener } from '../../platform/archiver';
 import type { SharedFile } from '../../platform/shareSheet';
@@ -26,6 +27,8 @@ export function createBackupService(context: ServiceContext) {
   const sharedBackups = new WeakSet<CreatedBackup>();
 
   return {
+    findHouseholdCreatedAt: () => findHouseholdCreatedAt(context.database),
+
     createBackup(onProgress: ProgressListener): Promise<CreatedBackup> {
       return runWithWriteLock(async () => {
         onProgress(0);

@@ -3,9 +3,9 @@ import { BackupTooLargeError } from '../../domain/backup/backupErrors';
 import { DATA_ENTRY, MANIFEST_ENTRY } from '../../domain/backup/backupFormat';
 import type { ArchiveEntry, ProgressListener } from '../../platform/archiver';
 import type { FileSystem } from '../../platform/fileSystem';
+import { assertFreeSpace } from '../../platform/freeSpace';
 import type { ServiceContext } from '../serviceContext';
 import { getAttachmentPath, getAttachmentsDirectory } from '../storage/attachmentFiles';
-import { assertFreeSpace } from '../storage/freeSpace';
 import type { BackupSnapshot } from './backupSnapshot';
 import { runInWorkingDirectory } from './workingDirectory';
 

@@ -6,6 +6,7 @@ import { clearNotificationIds } from '../../domain/backup/backupFormat';
 import type { Attachment } from '../../domain/records/attachment';
 import type { ProgressListener } from '../../platform/archiver';
 import type { PickedFile } from '../../platform/filePicker';
+import { assertFreeSpace } from '../../platform/freeSpace';
 import type { ServiceContext } from '../serviceContext';
 import {
   createRelPath,
@@ -13,7 +14,6 @@ import {
   getAttachmentPath,
 } from '../storage/attachmentFiles';
 import { runBestEffort } from '../storage/bestEffort';
-import { assertFreeSpace } from '../storage/freeSpace';
 import { deleteOrphanFiles } from '../storage/orphanFiles';
 import { extractEntries, findExtractedFile } from './archiveExtraction';
 import { readBackup, type ValidatedBackup } from './backupReader';
@@ -39,13 +39,16 @@ export function createRestoreService(context: ServiceContext) {
 
   /** Extracts the attachments, and verifies each file's actual size. */
   async function extractAttachments(
-    { archiveFile, archivedAttachments }: PendingRestore,
+    { archiveFile, archivedAttachments, filesPath }: PendingRestore,
     outputDirectory: string,
     onProgress: ProgressListener,
   ) {
+    if (archivedAttachments.length === 0) {
+      return [];
+    }
     await extractEntries(context, {
       archivePath: archiveFile.path,
-      entries: archivedAttachments.map(({ entry }) => entry),
+      selectedPath: filesPath,
       outputDirectory,
       onProgress: fraction => onProgress(fraction * EXTRACTED_FRACTION),
     });

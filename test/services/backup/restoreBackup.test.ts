@@ -58,6 +58,16 @@ describe('the schema 1 fixture', () => {
   });
 });
 
+/** The `zip` command can write UTF-8 names without the flag that declares them. */
+function clearEntryFlags(bytes: Uint8Array): Uint8Array {
+  const copy = Buffer.from(bytes);
+  const findHeader = (startOffset: number) => copy.indexOf('PK\x01\x02', startOffset);
+  for (let offset = findHeader(0); offset !== -1; offset = findHeader(offset + 1)) {
+    copy.writeUInt16LE(0, offset + 8);
+  }
+  return Uint8Array.from(copy);
+}
+
 describe('an archive that was zipped again', () => {
   const metadata = strToU8('metadata');
   const directory = new Uint8Array();
@@ -78,6 +88,7 @@ describe('an archive that was zipped again', () => {
     ['with Thumbs.db', replaceEntries({ 'files/Thumbs.db': metadata })],
     ['with backslashes', zipSync(renameEntries(path => `Backup/${path}`.replaceAll('/', '\\')))],
     ['in two wrapping directories', zipSync(renameEntries(path => `Home/Sèche/${path}`))],
+    ['without the UTF-8 flag', clearEntryFlags(zipSync(renameEntries(path => `Küche/${path}`)))],
     [
       'with a byte order mark on its JSON',
       replaceEntries({
@@ -121,6 +132,16 @@ test('a restore deletes the replaced files and its temporary files', async () =>
   await restoreArchive(services, SCHEMA_1_BACKUP);
 
   expect(await listUnusedFiles(services)).toEqual([]);
+});
+
+test('the attachments are extracted as one directory, not path by path', async () => {
+  const services = await createTestServices();
+  const restore = await pickArchive(services, zipSync(renameEntries(path => `Backup/${path}`)));
+  const extractEntries = jest.spyOn(services.adapters.archiver, 'extractEntries');
+
+  await services.restoreService.restoreBackup(restore, ignoreProgress);
+
+  expect(extractEntries.mock.calls.map(([, selection]) => selection)).toEqual(['Backup/files/']);
 });
 
 test('a restore while locked keeps more appliances than the free limit', async () => {

@@ -52,6 +52,13 @@ function markEncrypted(bytes: Uint8Array): Uint8Array {
   return Uint8Array.from(copy);
 }
 
+/** Changes one byte of an entry's content, and keeps the entry's size and CRC-32. */
+function corruptText(text: string): Uint8Array {
+  const copy = Buffer.from(replaceEntries({}));
+  copy.write('X', copy.indexOf(text));
+  return Uint8Array.from(copy);
+}
+
 const NEWER = 'Made by a newer version';
 const UNSAFE = 'outside the backup';
 const INVALID_RECORD = 'missing or impossible value';
@@ -67,7 +74,7 @@ const REJECTED_ARCHIVES: Record<string, [Uint8Array, string]> = {
     NEWER,
   ],
   'a PDF': [PDF_BYTES, 'isn’t a zip file'],
-  'an empty file': [new Uint8Array(), 'isn’t a zip file'],
+  'an empty file, which an interrupted save leaves': [new Uint8Array(), 'is incomplete'],
   'a truncated zip': [SCHEMA_1_BACKUP.slice(0, 2000), 'is incomplete'],
   'an encrypted entry': [markEncrypted(SCHEMA_1_BACKUP), 'has a password'],
   'a parent segment': [replaceEntries({ 'files/../../escape': 'x' }), UNSAFE],
@@ -119,6 +126,8 @@ const REJECTED_ARCHIVES: Record<string, [Uint8Array, string]> = {
   'a wrong applianceCount': [changeManifest({ applianceCount: 4 }), COUNT_MISMATCH],
   'a wrong attachmentCount': [changeManifest({ attachmentCount: 1 }), COUNT_MISMATCH],
   'a wrong totalBytes': [changeManifest({ totalBytes: 1 }), COUNT_MISMATCH],
+  'a changed byte in data.json': [corruptText('Rice cooker'), 'couldn’t be unzipped'],
+  'a changed byte in a file': [corruptText('%PDF'), 'couldn’t be unzipped'],
   'a missing file': [replaceEntries({ [receiptPath]: null }), '“Kühlschrank Rechnung” is missing'],
   'a wrong-sized file': [replaceEntries({ [receiptPath]: 'x' }), 'Rechnung” isn’t the size'],
 };
@@ -166,6 +175,18 @@ describe('declared sizes are checked before extraction', () => {
   test('for the free space', async () => {
     const services = await createSeededServices();
     services.adapters.disk.setFreeBytes(FREE_SPACE_MARGIN_BYTES + SCHEMA_1_BACKUP.length + 10_000);
+
+    await expectRejection(services, SCHEMA_1_BACKUP, 'Not enough storage');
+  });
+
+  test('for an unrelated file that is extracted with the attachments', async () => {
+    const unrelatedEntry = {
+      path: 'files/Thumbs.db',
+      sizeBytes: Number.MAX_SAFE_INTEGER,
+      isDirectory: false,
+      isEncrypted: false,
+    };
+    const services = await declareEntries(entries => [...entries, unrelatedEntry]);
 
     await expectRejection(services, SCHEMA_1_BACKUP, 'Not enough storage');
   });
