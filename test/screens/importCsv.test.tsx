@@ -71,6 +71,17 @@ test('a column can be assigned to another field', async () => {
   expect(await listAppliances()).toMatchObject([{ name: 'Oven', brand: 'LG' }]);
 });
 
+test('a file without headings imports its first row too', async () => {
+  const { listAppliances } = await openPreview('Oven,LG\nHob,AEG');
+
+  await pressByRole('radio', 'An appliance');
+  await pressButton(/^Column A/);
+  await pressByRole('radio', 'Name');
+  await pressButton('Import 2 appliances');
+
+  expect(await listAppliances()).toMatchObject([{ name: 'Oven' }, { name: 'Hob' }]);
+});
+
 test('an unanswered question disables importing', async () => {
   await openPreview('Name,Bought\nOven,3/4/2024');
 

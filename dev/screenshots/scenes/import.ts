@@ -57,6 +57,13 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'import-no-headings',
+    async prepareScene({ page }) {
+      await chooseCsv(page, 'Fridge,LG,2/19/2025\nWasher,Miele,3/14/2024');
+      await page.getByRole('radio', { name: 'An appliance' }).click();
+    },
+  },
+  {
     name: 'import-columns',
     prepareScene: ({ page }) => openPreview(page, readFixture('homebox.csv'), 'Columns'),
   },

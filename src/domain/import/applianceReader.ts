@@ -1,12 +1,12 @@
 import type { ApplianceInput } from '../records/appliance';
 import type { CsvRow } from './csvTable';
-import { createCurrencyReader } from './currencyColumn';
-import { createDateReader } from './dateColumn';
+import { createCurrencyReader } from './cells/currencyCells';
+import { createDateReader } from './cells/dateCells';
 import type { MappedTable } from './mappedTable';
-import { createPriceReader } from './priceColumn';
+import { createPriceReader } from './cells/priceCells';
 import type { RowReader } from './rowReader';
-import { readCategoryCell, readTextCell, type TextField } from './textCells';
-import { readWarranty } from './warrantyCells';
+import { readCategoryCell, readTextCell, type TextField } from './cells/textCells';
+import { readWarranty } from './cells/warrantyCells';
 
 const LIFETIME_NOTE = 'Lifetime warranty';
 

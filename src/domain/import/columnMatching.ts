@@ -1,5 +1,5 @@
 import { foldIdentifier } from '../textFolding';
-import { findHeadingCurrencyLabel } from './currencyLabels';
+import { findHeadingCurrencyLabel } from './cells/currencyLabels';
 import { IMPORT_FIELDS, type ColumnMapping, type ImportField } from './importFields';
 
 /** Space-separated heading keys. When several columns match a field, the earliest key applies. */
@@ -8,7 +8,8 @@ const HEADING_KEYS: Record<ImportField, string> = {
     title appliancetype itemdescription description type gerat bezeichnung appareil nom nombre`,
   category: 'category appliancecategory appliancetype kategorie categorie categoria',
   brand: 'brand brandname manufacturer make maker mfr mfg marke hersteller marque marca',
-  model: 'model modelnumber modelno modelnr modelnum modelname modell modele modelo',
+  model: `model modelnumber modelno modelnr modelnum modelname modell modele modelo makemodel
+    makeandmodel brandmodel`,
   serial: `serial serialnumber serialnumbers serialno serialnr serialnum sn seriennummer
     numerodeserie`,
   room: 'room location roomlocation area raum zimmer standort piece habitacion',
@@ -25,8 +26,8 @@ const HEADING_KEYS: Record<ImportField, string> = {
     warrantyexpirationdate warrantyexp warrantyend warrantyends warrantyenddate warrantyuntil
     expirationdate expirydate expiration expiry expires garantiebis warranty warrantyperiod
     warrantylength garantie`,
-  warrantyYears: 'warrantyyears warrantyyrs warrantydurationyears',
-  warrantyMonths: 'warrantymonths warrantydurationmonths',
+  warrantyYears: 'warrantyyears warrantyyrs warrantydurationyears garantiejahre',
+  warrantyMonths: 'warrantymonths warrantydurationmonths garantiemonate',
   warrantyDays: 'warrantydays warrantydurationdays',
   lifetimeWarranty: 'lifetimewarranty islifetime',
   notes: `notes note comments comment remarks details description itemdescription warrantydetails
@@ -71,6 +72,10 @@ export function matchColumns(headings: string[]): ColumnMapping {
     }
   }
   return mapping;
+}
+
+export function isKnownHeading(text: string): boolean {
+  return KNOWN_KEYS.has(getHeadingKey(text));
 }
 
 export function countKnownHeadings(cells: string[]): number {

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { FORMULA_PREFIX_PATTERN } from '../export/applianceCsv';
 import { getHeadingKey } from './columnMatching';
 import type { ImportField } from './importFields';
@@ -7,7 +8,7 @@ export type CsvSource = 'nameplate' | 'homebox' | 'warracker' | 'spreadsheet';
 
 /** The two ways to make a spreadsheet keep leading zeros: `="007"` and `'007`. */
 const FORCED_TEXT_PATTERN = /^="(.*)"$|^'(\d+)$/;
-const JSON_STRING_ARRAY_PATTERN = /^\[\s*("([^"\\]|\\["\\])*"\s*,?\s*)*\]$/;
+const serialListSchema = z.array(z.string());
 
 export function detectCsvSource(headings: string[]): CsvSource {
   const keys = headings.map(getHeadingKey);
@@ -37,11 +38,12 @@ function decodeHomeboxCell(text: string, field: ImportField): string {
 
 /** Turns `["A1","B2"]` into `A1, B2`. Other text is unchanged. */
 function joinJsonArray(text: string): string {
-  if (!JSON_STRING_ARRAY_PATTERN.test(text)) {
+  try {
+    return serialListSchema.parse(JSON.parse(text)).join(', ');
+  } catch {
+    // Older files have comma-separated text.
     return text;
   }
-  const quotedItems = text.match(/"([^"\\]|\\.)*"/g) ?? [];
-  return quotedItems.map(item => item.slice(1, -1).replace(/\\(.)/g, '$1')).join(', ');
 }
 
 function removeFormulaEscape(text: string): string {

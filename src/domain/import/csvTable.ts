@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { MAX_IMPORT_ROW_COUNT } from '../../constants/limits';
 import { AppError } from '../errors';
-import { countKnownHeadings } from './columnMatching';
+import { findHeader } from './headerRow';
 
 export interface CsvRow {
   /** The number that a spreadsheet shows: empty rows count, line breaks in a cell do not. */
@@ -12,6 +12,10 @@ export interface CsvRow {
 
 export interface CsvTable {
   header: CsvRow;
+  /** An `assumed` header can be an appliance, so the preview asks. An `absent` one has empty cells. */
+  headerKind: 'known' | 'assumed' | 'absent';
+  /** The non-empty rows above the header. */
+  leadingRows: CsvRow[];
   /** The non-empty rows below the header. */
   rows: CsvRow[];
 }
@@ -48,29 +52,6 @@ function parseRows(text: string, delimiter: string, maxRowCount: number) {
   return rows;
 }
 
-/**
- * Finds the delimiter and row with the most known headings, or else the most cells. Title rows and
- * decimal commas mislead papaparse's own delimiter detection, which compares cell counts.
- */
-function findHeader(text: string, delimiters: string[]) {
-  const leadingText = text.slice(0, HEADER_SEARCH_LENGTH);
-  const candidates = delimiters.flatMap(delimiter =>
-    parseRows(leadingText, delimiter, HEADER_SEARCH_ROW_COUNT).map(({ rowNumber, cells }) => ({
-      delimiter,
-      header: { rowNumber, cells },
-      knownCount: countKnownHeadings(cells),
-      // Headings rarely start with a digit, and prices and dates do.
-      textCount: cells.filter(cell => /^\D/.test(cell)).length,
-    })),
-  );
-  return candidates.sort(
-    (first, second) =>
-      second.knownCount - first.knownCount ||
-      second.textCount - first.textCount ||
-      first.header.rowNumber - second.header.rowNumber,
-  )[0];
-}
-
 function createEmptyTableError(): AppError {
   return new AppError(
     'The CSV text has no data rows',
@@ -83,12 +64,18 @@ export function parseCsvTable(fileText: string): CsvTable {
   const unmarkedText = fileText.replace(/^\uFEFF/, '');
   const declaredDelimiter = SEPARATOR_LINE_PATTERN.exec(unmarkedText)?.[1];
   const text = unmarkedText.replace(SEPARATOR_LINE_PATTERN, '');
-  const layout = findHeader(text, declaredDelimiter ? [declaredDelimiter] : DELIMITERS);
-  if (layout === undefined) {
+  const leadingText = text.slice(0, HEADER_SEARCH_LENGTH);
+  const layout = findHeader(
+    (declaredDelimiter ? [declaredDelimiter] : DELIMITERS).map(delimiter => ({
+      delimiter,
+      rows: parseRows(leadingText, delimiter, HEADER_SEARCH_ROW_COUNT),
+    })),
+  );
+  if (layout === null) {
     throw createEmptyTableError();
   }
 
-  const { delimiter, header } = layout;
+  const { delimiter, header, headerKind } = layout;
   const allRows = parseRows(text, delimiter, HEADER_SEARCH_ROW_COUNT + MAX_IMPORT_ROW_COUNT + 1);
   // A misplaced quote can merge any number of the following rows into one cell.
   const malformedRow = allRows.find(row => row.hasQuoteError);
@@ -109,5 +96,6 @@ export function parseCsvTable(fileText: string): CsvTable {
       `This file has more than ${MAX_IMPORT_ROW_COUNT.toLocaleString()} rows. Split it into smaller files.`,
     );
   }
-  return { header, rows };
+  const leadingRows = allRows.filter(row => row.rowNumber < header.rowNumber);
+  return { header, headerKind, leadingRows, rows };
 }

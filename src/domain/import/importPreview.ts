@@ -2,8 +2,9 @@ import type { ApplianceInput } from '../records/appliance';
 import { createApplianceReader } from './applianceReader';
 import type { ImportQuestion } from './cellReading';
 import type { CsvTable } from './csvTable';
+import { applyHeaderAnswer, buildHeaderQuestion } from './headerRow';
 import { createMappedTable, type ImportOptions } from './mappedTable';
-import { createRowClassifier, type IgnoredRowKind } from './rowKinds';
+import { classifyRows, type IgnoredRowKind, type SkippedRowKind } from './rowKinds';
 import { createRowReader, type ImportProblem } from './rowReader';
 
 export interface ImportRow {
@@ -15,6 +16,8 @@ export interface ImportRow {
 }
 
 export interface ImportPreview {
+  /** The table after the answer about its header. */
+  table: CsvTable;
   rows: ImportRow[];
   problems: ImportProblem[];
   /** Answered and unanswered. Importing requires an answer to each. */
@@ -23,41 +26,51 @@ export interface ImportPreview {
   usesDefaultCurrency: boolean;
 }
 
-const MISALIGNED_ROW_PROBLEM = {
-  columnName: null,
-  cause:
+const SKIPPED_ROW_CAUSES: Record<SkippedRowKind, string> = {
+  aboveHeader: 'It’s above the start of the table. If it’s an appliance, move it into the table.',
+  otherTable: 'It’s part of a second table with other headings. Save that table as its own file.',
+  misaligned:
     'It has more cells than there are headings. Put quotation marks around text that has a comma or semicolon.',
-  outcome: 'rowSkipped',
-} as const;
+  roomHeading: 'It has only the name of a room.',
+};
 
-/** Reads every row of `csvTable`. The preview is empty until a column is mapped to `name`. */
+function isSkippedRowKind(kind: string): kind is SkippedRowKind {
+  return kind in SKIPPED_ROW_CAUSES;
+}
+
+/** Reads every row of `csvTable`. The preview has no rows until a column is mapped to `name`. */
 export function buildImportPreview(csvTable: CsvTable, options: ImportOptions): ImportPreview {
+  const headerQuestion = buildHeaderQuestion(csvTable);
   const preview: ImportPreview = {
+    table: applyHeaderAnswer(csvTable, options.answers),
     rows: [],
     problems: [],
-    questions: [],
-    ignoredRowCounts: { header: 0, total: 0, location: 0 },
+    questions: headerQuestion ? [headerQuestion] : [],
+    ignoredRowCounts: { title: 0, header: 0, total: 0, location: 0 },
     usesDefaultCurrency: false,
   };
   if (!options.mapping.includes('name')) {
     return preview;
   }
 
-  const classifyRow = createRowClassifier(createMappedTable(csvTable, options));
   const applianceRows = [];
-  for (const row of csvTable.rows) {
-    const kind = classifyRow(row);
+  for (const { row, kind } of classifyRows(createMappedTable(preview.table, options))) {
     if (kind === 'appliance') {
       applianceRows.push(row);
-    } else if (kind === 'misaligned') {
-      preview.problems.push({ rowNumber: row.rowNumber, ...MISALIGNED_ROW_PROBLEM });
+    } else if (isSkippedRowKind(kind)) {
+      preview.problems.push({
+        rowNumber: row.rowNumber,
+        columnName: null,
+        cause: SKIPPED_ROW_CAUSES[kind],
+        outcome: 'rowSkipped',
+      });
     } else {
       preview.ignoredRowCounts[kind] += 1;
     }
   }
 
   // Only appliance rows decide a column's date order and decimal separator.
-  const table = createMappedTable({ ...csvTable, rows: applianceRows }, options);
+  const table = createMappedTable({ ...preview.table, rows: applianceRows }, options);
   const readAppliance = createApplianceReader(table);
   const questionsById = new Map<string, ImportQuestion>();
   for (const row of table.rows) {
@@ -77,5 +90,5 @@ export function buildImportPreview(csvTable: CsvTable, options: ImportOptions): 
   }
 
   preview.problems.sort((first, second) => first.rowNumber - second.rowNumber);
-  return { ...preview, questions: [...questionsById.values()] };
+  return { ...preview, questions: [...preview.questions, ...questionsById.values()] };
 }

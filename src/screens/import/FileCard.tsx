@@ -2,14 +2,20 @@ import { ActivityIndicator } from 'react-native';
 import { CardGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { formatCount } from '../../domain/textFormat';
+import type { CsvTable } from '../../domain/import/csvTable';
+import { formatCount, joinDetails } from '../../domain/textFormat';
 import { useColors } from '../../hooks/useColors';
-import type { CsvFile } from '../../services/import/importService';
 import type { FileChooser } from './ChooseFilePrompt';
 
-export function FileCard({ file, fileChooser }: { file: CsvFile; fileChooser: FileChooser }) {
+interface FileCardProps {
+  fileName: string | null;
+  table: CsvTable;
+  fileChooser: FileChooser;
+}
+
+export function FileCard({ fileName, table, fileChooser }: FileCardProps) {
   const { isPicking, failureMessage, pickFile } = fileChooser;
-  const { header, rows } = file.table;
+  const { header, headerKind, rows } = table;
   const colors = useColors();
 
   return (
@@ -17,9 +23,12 @@ export function FileCard({ file, fileChooser }: { file: CsvFile; fileChooser: Fi
       <CardGroup>
         <ListRow
           icon="document-text-outline"
-          title={file.name ?? 'Your file'}
+          title={fileName ?? 'Your file'}
           titleVariant="emphasis"
-          subtitle={`${formatCount(rows.length, 'row')} · headings in row ${header.rowNumber}`}
+          subtitle={joinDetails([
+            formatCount(rows.length, 'row'),
+            headerKind === 'absent' ? 'no headings' : `headings in row ${header.rowNumber}`,
+          ])}
           value="Change"
           trailing={
             isPicking ? <ActivityIndicator color={colors.primary} aria-hidden /> : undefined

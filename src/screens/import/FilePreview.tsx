@@ -24,7 +24,7 @@ function LoadedPreview(props: FilePreviewProps & { draft: ImportDraft; stored: S
   return (
     <>
       <PreviewList draft={draft} selection={selection}>
-        <FileCard file={file} fileChooser={fileChooser} />
+        <FileCard fileName={file.name} table={draft.table} fileChooser={fileChooser} />
         {draft.questions.map(question => (
           <QuestionCard
             key={question.id}

@@ -29,10 +29,11 @@ function describeProblems({ problems }: ImportDraft): string {
 }
 
 function describeSkippedRows({ ignoredRowCounts }: ImportDraft, duplicateCount: number): string {
-  const { header, total, location } = ignoredRowCounts;
+  const { title, header, total, location } = ignoredRowCounts;
   return joinDetails([
     duplicateCount > 0 && `${duplicateCount.toLocaleString()} already in Nameplate`,
     location > 0 && formatCount(location, 'location'),
+    title > 0 && formatCount(title, 'title row'),
     total > 0 && formatCount(total, 'total row'),
     header > 0 && formatCount(header, 'repeated heading row'),
   ]);

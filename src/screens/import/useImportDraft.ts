@@ -15,11 +15,11 @@ export function useImportDraft(table: CsvTable) {
   const [answers, setAnswers] = useState<ImportAnswers>({});
   const [defaultCurrency, setDefaultCurrency] = useState(settingsCurrency);
 
-  const columns = useMemo(() => listColumns(table), [table]);
   const preview = useMemo(
     () => buildImportPreview(table, { mapping, answers, defaultCurrency, today }),
     [table, mapping, answers, defaultCurrency, today],
   );
+  const columns = useMemo(() => listColumns(preview.table), [preview.table]);
 
   return {
     ...preview,

@@ -37,6 +37,10 @@ test.each(['2023-02-29', '13/13/2024', '2024', 'March 2024', 'n/a', '3 Brumaire 
   },
 );
 
+test.each(['12/31/1901', '10000'])('the implausibly early date %j is kept and reported', cell => {
+  expect(previewDates([cell]).problems).toMatchObject([{ outcome: 'valueKept' }]);
+});
+
 describe('day-month order', () => {
   test('one unambiguous date settles its column', () => {
     expect(listDates(previewDates(['3/4/2024', '19/2/2025']))).toEqual([

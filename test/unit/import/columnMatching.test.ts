@@ -9,6 +9,8 @@ test.each([
   ['Price in €', 'price'],
   ['cost_usd', 'price'],
   ['Warranty (years)', 'warrantyYears'],
+  ['Garantie (Jahre)', 'warrantyYears'],
+  ['Make / Model', 'model'],
   ['Price (cents)', null],
   ['HB.sold_price', null],
 ])('the heading %j matches the field %s', (heading, expectedField) => {

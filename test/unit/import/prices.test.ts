@@ -92,6 +92,10 @@ describe('currency', () => {
     });
   });
 
+  test('the word "all" in a heading is not the currency ALL', () => {
+    expect(previewCsv('Name,Price (all in)\nOven,5').appliances[0].currency).toBe('USD');
+  });
+
   test('a shared symbol that the default currency does not use raises one question', () => {
     expect(previewPrices(['$5', '$6'], { defaultCurrency: 'EUR' }).questions).toMatchObject([
       { prompt: 'Which currency is “$”?' },

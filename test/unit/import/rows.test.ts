@@ -2,16 +2,26 @@ import { previewCsv } from '../../helpers/csvImport';
 
 const listNames = text => previewCsv(text).appliances.map(appliance => appliance.name);
 
-test.each(['Total,,30', ',Grand total:,30', 'SUBTOTAL,2,$30'])('%j is a total row', row => {
-  expect(previewCsv(`Name,Brand,Price\nOven,LG,30\n${row}`)).toMatchObject({
-    rows: [{ rowNumber: 2 }],
-    problems: [],
-    ignoredRowCounts: { total: 1 },
-  });
-});
+test.each(['Total,,30', ',Grand total:,30', 'SUBTOTAL,2,$30', 'Kitchen Total,,30'])(
+  '%j is a total row',
+  row => {
+    expect(previewCsv(`Name,Brand,Price\nOven,LG,30\n${row}`)).toMatchObject({
+      rows: [{ rowNumber: 2 }],
+      problems: [],
+      ignoredRowCounts: { total: 1 },
+    });
+  },
+);
 
 test('an appliance named Total that has a brand is imported', () => {
   expect(listNames('Name,Brand\nTotal,Tefal')).toEqual(['Total']);
+});
+
+test('a row that only names one of the file’s rooms is skipped and reported', () => {
+  expect(previewCsv('Name,Room\nKITCHEN,\nOven,Kitchen\nKettle,')).toMatchObject({
+    appliances: [{ name: 'Oven' }, { name: 'Kettle' }],
+    problems: [{ rowNumber: 2, outcome: 'rowSkipped' }],
+  });
 });
 
 test('a repeated header row is skipped', () => {
@@ -46,11 +56,14 @@ test('a serial over the editor’s limit is omitted and reported', () => {
   });
 });
 
-test.each(['1.23E+11', '1,23457E+11', '#REF!'])('the damaged serial %j is reported', serial => {
-  expect(previewCsv(`Name;Serial\nOven;${serial}`).problems).toMatchObject([
-    { columnName: 'Serial', outcome: 'valueKept' },
-  ]);
-});
+test.each(['1.23E+11', '1,23457E+11', '#REF!', '########', '12-Mar'])(
+  'the damaged serial %j is reported',
+  serial => {
+    expect(previewCsv(`Name;Serial\nOven;${serial}`).problems).toMatchObject([
+      { columnName: 'Serial', outcome: 'valueKept' },
+    ]);
+  },
+);
 
 test.each(['007', '="007"', "'007"])('the serial %j keeps its zeros', serial => {
   expect(previewCsv(`Name,Serial\nOven,${serial}`).appliances[0].serial).toBe('007');

@@ -101,3 +101,9 @@ describe('Warracker', () => {
     ).toBe('A1, B2');
   });
 });
+
+test('a Unicode escape in a Warracker serial is decoded', () => {
+  const text = 'ProductName,IsLifetime,SerialNumber\nOven,FALSE,"[""\\u00c9-1""]"';
+
+  expect(previewCsv(text).appliances[0].serial).toBe('É-1');
+});

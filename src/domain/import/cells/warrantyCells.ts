@@ -1,6 +1,6 @@
-import { addCalendarDays, addCalendarMonths, type CalendarDate } from '../dates/calendarDate';
-import { quoteCell, type CellReading } from './cellReading';
-import type { RowReader } from './rowReader';
+import { addCalendarDays, addCalendarMonths, type CalendarDate } from '../../dates/calendarDate';
+import { quoteCell, type CellReading } from '../cellReading';
+import type { RowReader } from '../rowReader';
 
 const PERIOD_PATTERN = /^(\d{1,3})[\s-]*(?:(y|yrs?|years?)|(m|mos?|months?)|(d|days?))\.?$/i;
 const LIFETIME_PATTERN = /^life\s?time( warranty)?$/i;

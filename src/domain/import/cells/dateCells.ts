@@ -1,13 +1,13 @@
-import type { CalendarDate } from '../dates/calendarDate';
-import { formatCalendarDate } from '../dates/dateFormat';
-import { quoteCell, type CellReading, type ImportQuestion } from './cellReading';
+import type { CalendarDate } from '../../dates/calendarDate';
+import { formatCalendarDate } from '../../dates/dateFormat';
+import { quoteCell, type CellReading, type ImportQuestion } from '../cellReading';
 import {
   DATE_ORDERS,
   parseDateCandidates,
   type DateCandidates,
   type DateOrder,
 } from './dateSpellings';
-import type { MappedTable } from './mappedTable';
+import type { MappedTable } from '../mappedTable';
 
 type DateField = 'purchaseDate' | 'installDate' | 'warrantyExpiry';
 
@@ -17,6 +17,9 @@ const HEADING_PATTERNS: Record<DateOrder, RegExp> = {
   dayFirst: /\bdd?\Wmm?\Wyy/i,
   yearFirst: /yy\Wmm?\Wdd?\b/i,
 };
+
+/** A formula over an empty cell yields a date just after 1900, and so does a misplaced number. */
+const MIN_PLAUSIBLE_DATE = '1950-01-01';
 
 function listDates(candidates: DateCandidates, orders: readonly DateOrder[]): CalendarDate[] {
   return [...new Set(orders.map(order => candidates[order]).filter(date => date !== null))];
@@ -72,8 +75,19 @@ export function createDateReader(table: MappedTable, field: DateField) {
       return { value: null, question };
     }
     const date = dates.length > 1 && chosenOrder ? candidates[chosenOrder] : dates[0];
-    return date
-      ? { value: date, question: dates.length > 1 ? question : undefined }
-      : { value: null, problem: `${quoteCell(text)} isn’t a date with a day, month and year.` };
+    if (!date) {
+      return {
+        value: null,
+        problem: `${quoteCell(text)} isn’t a date with a day, month and year.`,
+      };
+    }
+    return {
+      value: date,
+      question: dates.length > 1 ? question : undefined,
+      problem:
+        date < MIN_PLAUSIBLE_DATE
+          ? `${quoteCell(text)} is ${formatCalendarDate(date)}, which seems too long ago.`
+          : undefined,
+    };
   };
 }

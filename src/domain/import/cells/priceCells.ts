@@ -1,8 +1,8 @@
-import { parseAmount } from '../money/amountParser';
-import { isKnownCurrency } from '../money/currencies';
-import { quoteCell, type CellReading, type ImportQuestion } from './cellReading';
+import { parseAmount } from '../../money/amountParser';
+import { isKnownCurrency } from '../../money/currencies';
+import { quoteCell, type CellReading, type ImportQuestion } from '../cellReading';
 import { findCurrencyLabel } from './currencyLabels';
-import type { MappedTable } from './mappedTable';
+import type { MappedTable } from '../mappedTable';
 
 /** One separator before three digits: `1.250` is 1250 or 1.25. */
 const AMBIGUOUS_PATTERN = /^(\D*)([1-9]\d{0,2})([.,])(\d{3})(\D*)$/;

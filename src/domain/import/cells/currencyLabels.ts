@@ -1,5 +1,5 @@
-import { parseAmount } from '../money/amountParser';
-import { isKnownCurrency } from '../money/currencies';
+import { parseAmount } from '../../money/amountParser';
+import { isKnownCurrency } from '../../money/currencies';
 
 const DOLLAR_CURRENCIES = 'USD CAD AUD NZD SGD HKD TWD MXN ARS CLP COP UYU';
 
@@ -70,5 +70,6 @@ export function findCurrencyLabel(text: string): string | null {
 
 /** Returns the currency after a heading's first word: `Price (EUR)`, `price_eur`, `Cost€`. */
 export function findHeadingCurrencyLabel(heading: string): string | null {
-  return findCurrencyLabel(heading.replace(/^\p{L}{4,}/u, ''));
+  // In `Price (all in)`, `all` is a word and not the Albanian lek.
+  return findCurrencyLabel(heading.replace(/^\p{L}{4,}|\b[Aa]ll\b/gu, ''));
 }

@@ -1,7 +1,7 @@
-import { quoteCell, type CellReading } from './cellReading';
-import type { CsvRow } from './csvTable';
+import { quoteCell, type CellReading } from '../cellReading';
+import type { CsvRow } from '../csvTable';
 import { findCurrencyLabel, findHeadingCurrencyLabel, listLabelCurrencies } from './currencyLabels';
-import type { MappedTable } from './mappedTable';
+import type { MappedTable } from '../mappedTable';
 
 interface CurrencyReading extends CellReading<string> {
   /** The file does not name one currency, so `value` is the default currency. */

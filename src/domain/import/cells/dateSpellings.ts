@@ -1,6 +1,6 @@
 import { isExists } from 'date-fns/isExists';
 import { parse } from 'date-fns/parse';
-import { addCalendarDays, type CalendarDate } from '../dates/calendarDate';
+import { addCalendarDays, type CalendarDate } from '../../dates/calendarDate';
 
 export const DATE_ORDERS = ['monthFirst', 'dayFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
