@@ -5,7 +5,11 @@ import { flushUpdates, openHomeTab, pressButton, pressByRole } from '../helpers/
 
 async function renderWithFridge(attachments = []) {
   const testServices = await createTestServices();
-  const fridge = await testServices.createAppliance({ priceMinor: 184900, retailer: 'Costco' });
+  const fridge = await testServices.createAppliance({
+    priceMinor: 184900,
+    retailer: 'Costco',
+    notes: 'Haggled down to 1700',
+  });
   for (const fields of attachments) {
     await testServices.createAttachment({ applianceId: fridge.id, kind: 'photo', ...fields });
   }
@@ -91,6 +95,27 @@ describe('Export PDF', () => {
     await pressButton('Share PDF');
 
     expect(adapters.pdfPrinter.requests[0].html).not.toContain('1,849');
+  });
+
+  test('switching prices off also removes the notes', async () => {
+    const { adapters } = await renderWithFridge();
+    await openMenuItem('Export PDF');
+
+    await pressByRole('switch', 'Include prices');
+    await pressButton('Share PDF');
+
+    expect(adapters.pdfPrinter.requests[0].html).not.toContain('Haggled');
+  });
+
+  test('notes can be switched on again while prices are off', async () => {
+    const { adapters } = await renderWithFridge();
+    await openMenuItem('Export PDF');
+    await pressByRole('switch', 'Include prices');
+
+    await pressByRole('switch', 'Include notes');
+    await pressButton('Share PDF');
+
+    expect(adapters.pdfPrinter.requests[0].html).toContain('Haggled');
   });
 
   test('the image switch adds the appendix', async () => {

@@ -1,10 +1,10 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { formatCalendarDate } from '../dates/dateFormat';
 import type { Appliance } from '../records/appliance';
+import { EVENT_TYPE_LABELS } from '../records/serviceEvent';
 import { joinDetails } from '../textFormat';
 import { getWarrantyStatus } from '../warranty';
 import {
-  EVENT_TYPE_LABELS,
   formatOptionalAmount,
   listPurchaseDetails,
   removeAmounts,

@@ -26,6 +26,14 @@ export function AppliancePdfForm({ record }: { record: ApplianceRecord }) {
   const imageCount = listImages(attachments).length;
   const omittedCount = selectAppendixImages(attachments, includesPrices).omittedImages.length;
 
+  function changeIncludesPrices(value: boolean) {
+    setIncludesPrices(value);
+    // A note can state an amount without a currency, which `maskAmounts` does not detect.
+    if (!value) {
+      setIncludesNotes(false);
+    }
+  }
+
   function createPdf() {
     const options = { includesPrices, includesNotes, includesImages };
     return exportService.createAppliancePdf(appliance.id, options);
@@ -38,11 +46,11 @@ export function AppliancePdfForm({ record }: { record: ApplianceRecord }) {
         label="Include prices"
         description="Price and service costs"
         value={includesPrices}
-        onChange={setIncludesPrices}
+        onChange={changeIncludesPrices}
       />
       <SwitchRow
         label="Include notes"
-        description="As you typed them, with any amounts"
+        description={includesPrices ? 'As you typed them' : 'They may mention what you paid'}
         value={includesNotes}
         onChange={setIncludesNotes}
       />

@@ -4,7 +4,11 @@ import { eventTable } from '../../database/eventTable';
 import { partTable } from '../../database/partTable';
 import { AppError } from '../../domain/errors';
 import { buildApplianceCsv } from '../../domain/export/applianceCsv';
-import type { ApplianceRecord } from '../../domain/export/applianceRecord';
+import {
+  removeAmounts,
+  removeNotes,
+  type ApplianceRecord,
+} from '../../domain/export/applianceRecord';
 import { renderApplianceDocument } from '../../domain/export/pdf/applianceDocument';
 import type { PrintSettings } from '../../domain/export/pdf/documentLayout';
 import { renderInventoryDocument } from '../../domain/export/pdf/inventoryDocument';
@@ -75,19 +79,16 @@ export function createExportService(context: ServiceContext) {
 
     async createAppliancePdf(
       applianceId: string,
-      options: AppliancePdfOptions,
+      { includesPrices, includesNotes, includesImages }: AppliancePdfOptions,
     ): Promise<SharedFile> {
-      const { includesImages, ...contentOptions } = options;
       const settings = getPrintSettings();
-      const record = await loadApplianceRecord(applianceId);
+      let record = await loadApplianceRecord(applianceId);
+      record = includesNotes ? record : removeNotes(record);
+      record = includesPrices ? record : removeAmounts(record);
       const imageAppendix = includesImages
-        ? await loadImageAppendix(context, record.attachments, options.includesPrices)
+        ? await loadImageAppendix(context, record.attachments, includesPrices)
         : null;
-      const html = renderApplianceDocument(record, {
-        ...settings,
-        ...contentOptions,
-        imageAppendix,
-      });
+      const html = renderApplianceDocument(record, { ...settings, imageAppendix });
       return printPdf(`${record.appliance.name} ${settings.today}`, html, settings);
     },
 

@@ -61,6 +61,24 @@ test('without prices, no amount, cost column or total appears', async () => {
   expect((await printPdf({ includesPrices: false })).text).not.toMatch(/\$|Price|Cost|Total/);
 });
 
+test('without prices, an amount typed in any text field is masked', async () => {
+  const fillFields = names => Object.fromEntries(names.map(name => [name, 'Was $245']));
+  const { applianceId, createPart, createEvent, createPhoto, printPdf } = await setUpAppliance(
+    fillFields(['name', 'brand', 'room', 'retailer', 'notes']),
+  );
+  await createPart({ applianceId, ...fillFields(['label', 'notes']) });
+  await createEvent({ applianceId, ...fillFields(['title', 'partsUsed', 'technician', 'notes']) });
+  await createPhoto(fillFields(['displayName']));
+
+  expect((await printPdf({ includesPrices: false })).html).not.toContain('$245');
+});
+
+test('without prices, an amount typed in the appliance name is masked in the file name', async () => {
+  const { printPdf } = await setUpAppliance({ name: 'Fridge $245' });
+
+  expect((await printPdf({ includesPrices: false })).file.path).not.toContain('$245');
+});
+
 test('without notes, those of the appliance, its parts and its events do not appear', async () => {
   const notes = 'Paid in cash';
   const { applianceId, createPart, createEvent, printPdf } = await setUpAppliance({ notes });

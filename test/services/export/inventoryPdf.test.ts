@@ -63,6 +63,10 @@ test('without prices, no amount, price column or total appears', async () => {
   expect(await printInventory([{ priceMinor: 184900 }, {}], false)).not.toMatch(/\$|price|total/i);
 });
 
+test('without prices, an amount typed in a name is masked', async () => {
+  expect(await printInventory([{ name: 'Fridge $245' }], false)).not.toContain('245');
+});
+
 test('an empty household is rejected', async () => {
   await expect(printInventory([])).rejects.toMatchObject({
     userMessage: 'Nothing to export yet. Add an appliance first.',

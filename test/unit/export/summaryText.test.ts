@@ -52,6 +52,12 @@ test('without prices, neither the price nor an event cost appears', () => {
   expect(buildSummary(FULL_RECORD, { includesPrices: false })).not.toMatch(/\$|849|245/);
 });
 
+test('without prices, an amount typed in an event title is masked', () => {
+  const events = [buildEvent({ title: 'New fan, $245' })];
+
+  expect(buildSummary({ events }, { includesPrices: false })).toContain('New fan, [amount hidden]');
+});
+
 test('without the retailer, its name does not appear', () => {
   expect(buildSummary(FULL_RECORD, { includesRetailer: false })).not.toContain('Costco');
 });

@@ -5,17 +5,11 @@ import {
   getFileExtension,
   type Attachment,
 } from '../../records/attachment';
-import type { Part } from '../../records/part';
-import type { ServiceEvent } from '../../records/serviceEvent';
+import { PART_KIND_LABELS, type Part } from '../../records/part';
+import { EVENT_TYPE_LABELS, type ServiceEvent } from '../../records/serviceEvent';
 import { formatCount, joinDetails } from '../../textFormat';
 import { sumCosts } from '../../timeline';
-import {
-  EVENT_TYPE_LABELS,
-  formatOptionalAmount,
-  removeAmounts,
-  removeNotes,
-  type ApplianceRecord,
-} from '../applianceRecord';
+import { formatOptionalAmount, type ApplianceRecord } from '../applianceRecord';
 import { renderApplianceCards } from './applianceCards';
 import {
   renderDocument,
@@ -30,8 +24,6 @@ import { renderEmbeddedImages, renderOmittedImages, type ImageAppendix } from '.
 import { renderTable, type TableColumn } from './tableLayout';
 
 interface ApplianceDocumentOptions extends PrintSettings {
-  includesPrices: boolean;
-  includesNotes: boolean;
   imageAppendix: ImageAppendix | null;
 }
 
@@ -41,11 +33,7 @@ function renderParts(parts: Part[]) {
     items: parts,
     columns: [
       { label: 'Name', renderCell: part => html`<b>${part.label}</b>` },
-      {
-        label: 'Type',
-        width: 70,
-        renderCell: part => (part.kind === 'filter' ? 'Filter' : 'Part'),
-      },
+      { label: 'Type', width: 70, renderCell: part => PART_KIND_LABELS[part.kind] },
       { label: 'Part number', width: 170, renderCell: part => renderIdentifier(part.partNumber) },
     ],
     getNote: part => part.notes,
@@ -104,12 +92,11 @@ function renderAttachments(attachments: Attachment[]) {
   });
 }
 
+/** Renders all of `record`. The caller removes the values that the user excluded. */
 export function renderApplianceDocument(
-  storedRecord: ApplianceRecord,
-  { includesPrices, includesNotes, imageAppendix, ...settings }: ApplianceDocumentOptions,
+  record: ApplianceRecord,
+  { imageAppendix, ...settings }: ApplianceDocumentOptions,
 ): string {
-  let record = includesPrices ? storedRecord : removeAmounts(storedRecord);
-  record = includesNotes ? record : removeNotes(record);
   const { appliance } = record;
 
   return renderDocument(

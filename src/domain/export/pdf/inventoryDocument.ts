@@ -6,7 +6,7 @@ import { groupByRoom } from '../../rooms';
 import { compareText } from '../../textFolding';
 import { formatCount } from '../../textFormat';
 import { getWarrantyStatus } from '../../warranty';
-import { formatOptionalAmount } from '../applianceRecord';
+import { formatOptionalAmount, removeApplianceAmounts } from '../applianceRecord';
 import {
   renderDocument,
   renderIdentifier,
@@ -122,7 +122,7 @@ export function renderInventoryDocument(
   { includesPrices, ...settings }: PrintSettings & { includesPrices: boolean },
 ): string {
   const appliances = storedAppliances
-    .map(appliance => (includesPrices ? appliance : { ...appliance, priceMinor: null }))
+    .map(appliance => (includesPrices ? appliance : removeApplianceAmounts(appliance)))
     .sort((first, second) => compareText(first.name, second.name));
 
   return renderDocument(
