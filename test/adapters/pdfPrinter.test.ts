@@ -45,6 +45,12 @@ describe.each(PLATFORMS)('on %s', platform => {
     );
   });
 
+  test('shouldPrintBackgrounds is not passed, since it calls WebKit off the main thread', async () => {
+    await pdfPrinter.printToFile(REQUEST);
+
+    expect(generatePDF.mock.calls[0][0]).not.toHaveProperty('shouldPrintBackgrounds');
+  });
+
   test('concurrent prints each produce their own document', async () => {
     await Promise.all([
       pdfPrinter.printToFile({ ...REQUEST, html: 'first', outputPath: '/first.pdf' }),

@@ -23,15 +23,15 @@ export function createPdfPrinterAdapter(fileSystem: FileSystem): PdfPrinter {
 
   /** Resolves the path of a non-empty PDF in the temporary directory. */
   async function generateFile({ html, page }: PrintRequest): Promise<string> {
+    // `shouldPrintBackgrounds` would call WebKit off the main thread, so `html` enables backgrounds.
     const conversion = generatePDF({
       html,
       fileName: OUTPUT_BASE_NAME,
       width: page.width,
       height: page.height,
-      // These three options apply to iOS only. Android takes its margins from the `@page` rule.
+      // These two options apply to iOS only. Android takes its margins from the `@page` rule.
       padding: page.margin,
       bgColor: '#FFFFFF',
-      shouldPrintBackgrounds: true,
     });
     const { filePath } = await pTimeout(conversion, { milliseconds: PRINT_TIMEOUT_MS });
     if (!(await fileSystem.getFileSize(filePath))) {

@@ -24,6 +24,8 @@ const BASE_STYLES = html`<style>
     box-sizing: border-box;
     margin: 0;
     padding: 0;
+    -webkit-print-color-adjust: exact;
+    print-color-adjust: exact;
   }
   body {
     padding: 0 1pt;
@@ -35,7 +37,6 @@ const BASE_STYLES = html`<style>
       Arial,
       sans-serif;
     overflow-wrap: anywhere;
-    -webkit-print-color-adjust: exact;
     -webkit-text-size-adjust: none;
   }
   h1 {
