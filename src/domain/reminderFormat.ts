@@ -52,6 +52,14 @@ export function formatDueStatus(reminder: Reminder, now: LocalDateTime): string 
     : formatShortDate(reminder.dueDate, now.date);
 }
 
+/** Formats a warranty reminder as `reminder in 10 days`, for screens that also show the expiry. */
+export function formatQualifiedDueStatus(reminder: Reminder, now: LocalDateTime): string {
+  const dueStatus = formatDueStatus(reminder, now);
+  return reminder.kind === 'warranty' && reminder.state === 'active'
+    ? `reminder ${dueStatus}`
+    : dueStatus;
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

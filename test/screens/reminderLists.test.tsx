@@ -217,6 +217,17 @@ describe('the appliance list and Info', () => {
     expect(screen.queryByRole('button', { name: /^Done/ })).toBeNull();
   });
 
+  test('a warranty reminder’s date is labelled as the reminder’s, not the expiry', async () => {
+    await renderWithReminders(
+      [{ kind: 'warranty', title: 'Warranty ends', dueDate: '2027-01-20' }],
+      { appliance: { warrantyExpiry: '2027-02-19' } },
+    );
+
+    await pressButton('Warranty ends Feb 19, Fridge · reminder in 10 days');
+
+    expect(screen.getByText('Reminder in 10 days')).toBeOnTheScreen();
+  });
+
   test('Info offers Done for each due reminder', async () => {
     await renderWithReminders([OVERDUE, { dueDate: '2027-01-10' }, { dueDate: '2027-01-11' }]);
 
@@ -243,6 +254,15 @@ describe('suggested care', () => {
     await pressButton('Add: Replace water filter');
 
     expect(listFireTimes(adapters)).toEqual(['2027-07-10T09:00']);
+  });
+
+  test('Info keeps the other suggestion after one is added there', async () => {
+    await renderWithReminders([]);
+    await openAppliance('Fridge');
+
+    await pressButton('Add: Replace water filter');
+
+    expect(screen.getByRole('button', { name: /^Add: / })).toHaveAccessibleName('Add: Clean coils');
   });
 
   test('Info offers none when the appliance has a care reminder', async () => {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { CardGroup } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { listCareSuggestions } from '../../domain/careSuggestions';
@@ -39,6 +40,8 @@ function NextRemindersCard({ activeEntries }: { activeEntries: ReminderEntry[] }
 
 export function ReminderInfoCards({ appliance: { id } }: { appliance: Appliance }) {
   const query = useServiceQuery(useServices().reminderService.loadApplianceReminders, id);
+  // The card outlasts its first addition, so the other suggestions stay one tap away.
+  const [isAddingCare, setIsAddingCare] = useState(false);
 
   if (query.status === 'failed') {
     const action = { label: 'Retry', onPress: query.retry };
@@ -60,10 +63,11 @@ export function ReminderInfoCards({ appliance: { id } }: { appliance: Appliance 
           <NotificationPermissionNotice />
         </>
       )}
-      {!reminders.some(isCareReminder) && (
+      {(isAddingCare || !reminders.some(isCareReminder)) && (
         <SuggestedCareCard
           applianceId={id}
           suggestions={listCareSuggestions(resolveCategory(appliance), reminders)}
+          onAddPress={() => setIsAddingCare(true)}
         />
       )}
     </>

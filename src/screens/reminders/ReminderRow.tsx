@@ -9,6 +9,7 @@ import type { Reminder } from '../../domain/records/reminder';
 import {
   capitalizeText,
   formatDueStatus,
+  formatQualifiedDueStatus,
   formatRecurrence,
   formatReminderTitle,
 } from '../../domain/reminderFormat';
@@ -51,7 +52,9 @@ export function ReminderRow(props: ReminderRowProps) {
   const group = getReminderGroup(reminder, now);
   const isUnscheduled = useIsUnscheduled(reminder.id) && group === 'upcoming';
   const title = formatReminderTitle(reminder, appliance.warrantyExpiry, now.date);
-  const dueStatus = formatDueStatus(reminder, now);
+  const dueStatus = showsAppliance
+    ? formatDueStatus(reminder, now)
+    : formatQualifiedDueStatus(reminder, now);
   const applianceName = showsAppliance ? appliance.name : null;
   const showsRecurrence = group === 'off' || (group === 'upcoming' && !showsAppliance);
   const recurrence = showsRecurrence ? formatRecurrence(reminder) : null;

@@ -16,6 +16,8 @@ import { useSinglePress } from './useSinglePress';
 interface SuggestedCareCardProps {
   applianceId: string;
   suggestions: CareSuggestion[];
+  /** Called on a press of Add, before the reminder is stored. */
+  onAddPress?(): void;
 }
 
 function SuggestionRow({ suggestion, onAdd }: { suggestion: CareSuggestion; onAdd(): void }) {
@@ -34,10 +36,15 @@ function SuggestionRow({ suggestion, onAdd }: { suggestion: CareSuggestion; onAd
   );
 }
 
-export function SuggestedCareCard({ applianceId, suggestions }: SuggestedCareCardProps) {
+export function SuggestedCareCard({
+  applianceId,
+  suggestions,
+  onAddPress,
+}: SuggestedCareCardProps) {
   const { notificationService, reminderService } = useServices();
   const addAction = useAction(
     async (suggestion: CareSuggestion) => {
+      onAddPress?.();
       const reminder = await reminderService.addSuggestedReminder(applianceId, suggestion);
       if (reminder) {
         await notificationService.requestPermissionOnce();

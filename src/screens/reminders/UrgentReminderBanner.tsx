@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Touchable } from '../../components/buttons/Touchable';
 import { Icon } from '../../components/Icon';
-import { ListRow } from '../../components/ListRow';
-import { formatDueStatus, formatReminderTitle } from '../../domain/reminderFormat';
+import { formatQualifiedDueStatus, formatReminderTitle } from '../../domain/reminderFormat';
 import { getReminderGroup } from '../../domain/reminders';
 import { joinDetails } from '../../domain/textFormat';
 import { useAppStore, useServices } from '../../hooks/appContext';
 import { useColors } from '../../hooks/useColors';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import { CARD_RADIUS } from '../../styles/metrics';
+import { layoutStyles } from '../../styles/layoutStyles';
+import { CARD_PADDING, CARD_RADIUS, GAP } from '../../styles/metrics';
 import { TONES } from '../../theme';
 
 /** Shows the active reminder with the earliest due date, and opens its appliance. */
@@ -24,29 +26,48 @@ export function UrgentReminderBanner() {
   const { reminder, appliance } = query.data;
   const isOverdue = getReminderGroup(reminder, now) === 'overdue';
   const { foreground, background } = TONES[isOverdue ? 'error' : 'primary'];
+  const title = formatReminderTitle(reminder, appliance.warrantyExpiry, now.date);
+  const dueStatus = formatQualifiedDueStatus(reminder, now);
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <ListRow
-        title={formatReminderTitle(reminder, appliance.warrantyExpiry, now.date)}
-        titleVariant="emphasis"
-        titleColor={foreground}
-        subtitle={joinDetails([appliance.name, formatDueStatus(reminder, now)])}
-        subtitleColor={foreground}
-        leading={
-          <Icon
-            name={isOverdue ? 'alarm-outline' : 'notifications-outline'}
-            size={22}
-            color={foreground}
-          />
-        }
-        trailing={<Icon name="chevron-forward" size={18} color={foreground} />}
-        onPress={() => navigation.navigate('ApplianceDetail', { applianceId: appliance.id })}
+    <Touchable
+      aria-label={`${title}, ${joinDetails([appliance.name, dueStatus])}`}
+      onPress={() => navigation.navigate('ApplianceDetail', { applianceId: appliance.id })}
+      style={[styles.banner, { backgroundColor: colors[background] }]}
+    >
+      <Icon
+        name={isOverdue ? 'alarm-outline' : 'notifications-outline'}
+        size={22}
+        color={foreground}
       />
-    </View>
+      <View style={layoutStyles.fill}>
+        <AppText variant="emphasis" color={foreground} numberOfLines={2}>
+          {title}
+        </AppText>
+        {/* Separate texts, so that truncating a long name does not hide the due status. */}
+        <View style={styles.details}>
+          <AppText variant="secondary" color={foreground} numberOfLines={1} style={styles.detail}>
+            {appliance.name} ·
+          </AppText>
+          <AppText variant="secondary" color={foreground} style={styles.detail}>
+            {dueStatus}
+          </AppText>
+        </View>
+      </View>
+      <Icon name="chevron-forward" size={18} color={foreground} />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: CARD_RADIUS },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 10,
+    borderRadius: CARD_RADIUS,
+  },
+  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  detail: { flexShrink: 1 },
 });
