@@ -1,5 +1,6 @@
 import type { Clock } from '../../../src/platform/clock';
 import { createReminderScheduler } from '../../standIns/reminderScheduler';
+import { SCHEDULING_FAILURE_EVENT } from '../schedulingFailure';
 import { settingsStore, updateSettings } from '../settingsStore';
 import { requestConfirmation } from '../views/AlertHost';
 
@@ -11,9 +12,20 @@ export function createBrowserReminderScheduler(clock: Clock) {
     scheduler.deliverDueNotifications();
   });
   setInterval(scheduler.deliverDueNotifications, 1000);
+  let isSchedulingFailing = false;
+  window.addEventListener(SCHEDULING_FAILURE_EVENT, () => {
+    isSchedulingFailing = true;
+  });
 
   return {
     ...scheduler,
+
+    async schedule(...parameters: Parameters<typeof scheduler.schedule>) {
+      if (isSchedulingFailing) {
+        throw new Error(`Simulated failure after the ${SCHEDULING_FAILURE_EVENT} event`);
+      }
+      await scheduler.schedule(...parameters);
+    },
 
     async requestPermission() {
       if (scheduler.state.permission === 'undetermined') {

@@ -1,5 +1,6 @@
 import type { Page } from 'playwright-core';
 import { pickDateOrTime, pressButton, typeInto, waitForText } from '../../browser/pageActions';
+import { SCHEDULING_FAILURE_EVENT } from '../../preview/schedulingFailure';
 import type { Scene } from '../scene';
 
 const SAMPLE = { dataset: 'sample' } as const;
@@ -51,6 +52,30 @@ export const scenes: Scene[] = [
       await waitForText(page, 'Dishwasher');
       await callControl('updateSettings', { queries: 'failing' });
       await openRemindersTab(page);
+    },
+  },
+  {
+    name: 'reminders-unscheduled',
+    parameters: SAMPLE,
+    allowsLoggedErrors: true,
+    async prepareScene({ page }) {
+      await openRemindersTab(page);
+      await page.dispatchEvent('body', SCHEDULING_FAILURE_EVENT);
+      await pressButton(page, /^Done: Replace air filter/);
+      await page.getByText('Unscheduled').first().scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'reminders-banner-longest',
+    parameters: { dataset: 'longest' },
+    prepareScene: ({ page }) => waitForText(page, '365 days overdue'),
+  },
+  {
+    name: 'reminders-info-warranty',
+    parameters: SAMPLE,
+    async prepareScene({ page }) {
+      await openInfo(page, 'Fridge');
+      await page.getByText('Reminder in 10 days').scrollIntoViewIfNeeded();
     },
   },
   {
