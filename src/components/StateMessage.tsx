@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../hooks/windowSpace';
 import { layoutStyles } from '../styles/layoutStyles';
 import { GAP } from '../styles/metrics';
 import type { Tone } from '../theme';
@@ -25,12 +26,17 @@ export function StateMessage({
   illustration,
   children,
 }: StateMessageProps) {
+  // At a compact height the picture would push the actions out of view.
+  const hasPicture = !useIsCompactHeight();
+
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
       <View style={[layoutStyles.contentColumn, styles.column]}>
-        <View style={styles.picture}>
-          {illustration ?? (icon && <IconDisc name={icon} tone={tone} size={72} />)}
-        </View>
+        {hasPicture && (
+          <View style={styles.picture}>
+            {illustration ?? (icon && <IconDisc name={icon} tone={tone} size={72} />)}
+          </View>
+        )}
         <AppText variant="sheetTitle" role="heading" style={styles.text}>
           {title}
         </AppText>

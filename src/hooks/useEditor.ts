@@ -54,7 +54,10 @@ export function useEditor<Values extends FieldValues, Output, Saved>(
       isDestructive: true,
     });
 
-  usePreventRemove(form.formState.isDirty || hasOtherChanges, async ({ data }) => {
+  const { isDirty, isSubmitted, errors } = form.formState;
+
+  // Leaving during a save would make `onSaved` navigate from the screen below.
+  usePreventRemove(isDirty || hasOtherChanges || saveAction.isRunning, async ({ data }) => {
     if (isFinishedRef.current || (!saveAction.isRunning && (await confirmDiscard()))) {
       navigation.dispatch(data.action);
     }
@@ -64,6 +67,7 @@ export function useEditor<Values extends FieldValues, Output, Saved>(
     submit: saveAction.run,
     isSaving: saveAction.isRunning,
     failureMessage: saveAction.failure?.message,
+    isBlockedByFieldErrors: isSubmitted && Object.keys(errors).length > 0,
     finishEditing,
   };
 }

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { chooseMenuAction, openAppliance, renderWithAppliances } from '../helpers/applianceActions';
 import { createTestServices } from '../helpers/createTestServices';
 import { renderApp } from '../helpers/renderApp';
@@ -34,7 +35,62 @@ function emitInputEvent(label, eventName) {
   return flushUpdates(() => fireEvent(screen.getByLabelText(label), eventName));
 }
 
+/** Delays the commits of later connections until the returned function is called. */
+function suspendCommits(sqlite) {
+  let resumeCommits;
+  const resumed = new Promise(resolve => (resumeCommits = resolve));
+  const { openConnection } = sqlite;
+  jest.spyOn(sqlite, 'openConnection').mockImplementation(async () => {
+    const connection = await openConnection();
+    const executeBatch = commands => resumed.then(() => connection.executeBatch(commands));
+    return { ...connection, executeBatch };
+  });
+  return resumeCommits;
+}
+
 describe('saving', () => {
+  test('a name, serial and warranty date take four taps, counting the date as one', async () => {
+    const { readHousehold } = await renderApp();
+
+    await pressButton('Add appliance');
+    await typeInto('Name', 'Washer');
+    await emitInputEvent('Serial', 'focus');
+    await typeInto('Serial', 'XR-4471');
+    await pickDate('Warranty ends', '2028-01-10');
+    await pressButton('Save');
+
+    expect((await readHousehold()).appliances).toMatchObject([
+      { name: 'Washer', serial: 'XR-4471', warrantyExpiry: '2028-01-10' },
+    ]);
+  });
+
+  test('the detail opens while the notification prompt is unanswered', async () => {
+    const { adapters } = await openNewAppliance([], { notificationPermission: 'undetermined' });
+    jest
+      .spyOn(adapters.reminderScheduler, 'requestPermission')
+      .mockReturnValue(new Promise(() => {}));
+    await pickDate('Warranty ends', '2028-01-10');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Washer' })).toBeVisible();
+  });
+
+  test('Cancel during the save of an unchanged form returns to the detail', async () => {
+    const testServices = await createTestServices();
+    await testServices.createAppliance({ name: 'Fridge' });
+    const resumeCommits = suspendCommits(testServices.adapters.sqlite);
+    await renderApp(testServices);
+    await openAppliance('Fridge');
+    await chooseMenuAction('Edit');
+    await pressButton('Save');
+
+    await pressButton('Cancel');
+    await flushUpdates(resumeCommits);
+
+    expect(screen.getByRole('button', { name: 'More actions' })).toBeVisible();
+  });
+
   test('every field is saved', async () => {
     const testServices = await openNewAppliance();
     await typeInto('Brand', 'Miele');
@@ -128,6 +184,15 @@ describe('saving', () => {
 });
 
 describe('validation', () => {
+  test('a rejected save is explained beside Save, as the invalid field may be out of view', async () => {
+    await openNewAppliance();
+    await typeInto('Name', '');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Not saved yet. Check the marked fields.')).toBeVisible();
+  });
+
   test('a name of only spaces shows an inline error', async () => {
     await openNewAppliance();
     await typeInto('Name', '   ');
@@ -260,6 +325,16 @@ describe('currency', () => {
 });
 
 describe('cancelling', () => {
+  test('Android’s back button asks before discarding changes', async () => {
+    const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+    const { adapters } = await openNewAppliance();
+    const [, handleBackPress] = addBackListener.mock.lastCall;
+
+    await flushUpdates(handleBackPress);
+
+    expect(adapters.dialogs.getOpenRequest()).toMatchObject({ title: 'Discard changes?' });
+  });
+
   test('Cancel without changes closes the editor without a question', async () => {
     await renderApp();
     await pressButton('Add appliance');

@@ -98,6 +98,14 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'editor-rejected',
+    async prepareScene({ page }) {
+      await pressButton(page, 'Add appliance');
+      await typeInto(page, 'Notes', 'Bought second hand');
+      await pressButton(page, 'Save');
+    },
+  },
+  {
     name: 'editor-category',
     async prepareScene({ page }) {
       await pressButton(page, 'Add appliance');

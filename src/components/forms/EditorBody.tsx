@@ -1,19 +1,49 @@
 import type { PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Editor } from '../../hooks/useEditor';
+import { useIsKeyboardOverCompactHeight } from '../../hooks/windowSpace';
+import { layoutStyles } from '../../styles/layoutStyles';
+import { GAP, SCREEN_PADDING } from '../../styles/metrics';
+import { AppText } from '../AppText';
 import { ActionButton } from '../buttons/ActionButton';
 import { BottomActionBar } from '../layout/BottomActionBar';
-import { ScrollContent } from '../layout/ScrollContent';
 import { Notice } from '../Notice';
+import { FormScrollView } from './FormScrollView';
 
-/** The scrolling fields of an editor inside a `ModalFrame`, with Save and its failure below. */
-export function EditorBody({ editor, children }: PropsWithChildren<{ editor: Editor }>) {
+function SaveControls({ editor }: { editor: Editor }) {
   return (
     <>
-      <ScrollContent>{children}</ScrollContent>
-      <BottomActionBar>
-        {editor.failureMessage ? <Notice tone="error" message={editor.failureMessage} /> : null}
-        <ActionButton label="Save" isBusy={editor.isSaving} onPress={editor.submit} />
-      </BottomActionBar>
+      {editor.failureMessage ? <Notice tone="error" message={editor.failureMessage} /> : null}
+      {editor.isBlockedByFieldErrors && (
+        <AppText variant="secondary" color="error" style={styles.hint}>
+          Not saved yet. Check the marked fields.
+        </AppText>
+      )}
+      <ActionButton label="Save" isBusy={editor.isSaving} onPress={editor.submit} />
     </>
   );
 }
+
+/** The scrolling fields of an editor inside a `ModalFrame`, with Save and its failure below. */
+export function EditorBody({ editor, children }: PropsWithChildren<{ editor: Editor }>) {
+  const isSaveFixed = !useIsKeyboardOverCompactHeight();
+
+  return (
+    <>
+      <FormScrollView contentStyle={[layoutStyles.contentColumn, styles.content]}>
+        {children}
+        {!isSaveFixed && <SaveControls editor={editor} />}
+      </FormScrollView>
+      {isSaveFixed && (
+        <BottomActionBar>
+          <SaveControls editor={editor} />
+        </BottomActionBar>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: GAP, paddingBottom: SCREEN_PADDING },
+  hint: { textAlign: 'center' },
+});

@@ -5,23 +5,33 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { CONTROL_RADIUS, INPUT_HEIGHT } from '../../styles/metrics';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { useFocusedFieldRef } from './FormScrollView';
 
 interface FieldFrameProps extends PropsWithChildren {
   label: string;
   error?: string;
   /** Shown when there is no error. It does not block saving. */
   warning?: string;
+  /** Keeps the field scrolled into view. */
+  isFocused?: boolean;
 }
 
 /** Puts a label above a control, and its error or warning below. */
-export function FieldFrame({ label, error, warning, children }: FieldFrameProps) {
+export function FieldFrame({
+  label,
+  error,
+  warning,
+  isFocused = false,
+  children,
+}: FieldFrameProps) {
   const styles = useStyles();
   const message = error ?? warning;
   const messageColor = error ? 'error' : 'warning';
+  const fieldRef = useFocusedFieldRef(isFocused, message);
   useAnnouncement(message && `${label}: ${message}`);
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <AppText variant="label" style={styles.label} aria-hidden>
         {label}
       </AppText>

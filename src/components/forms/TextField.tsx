@@ -57,7 +57,7 @@ export function TextField<Values extends FieldValues, Output>(
   }
 
   return (
-    <FieldFrame label={label} error={fieldState.error?.message}>
+    <FieldFrame label={label} error={fieldState.error?.message} isFocused={isFocused}>
       <FieldBox isFocused={isFocused} hasError={fieldState.invalid}>
         {prefix ? (
           <AppText variant="input" color="textSecondary" style={styles.prefix}>

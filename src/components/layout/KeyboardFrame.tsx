@@ -1,39 +1,7 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useState, type PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layoutStyles } from '../../styles/layoutStyles';
-
-function useKeyboardVisibility(): boolean {
-  const [isVisible, setIsVisible] = useState(false);
-
-  useEffect(() => {
-    const isIos = Platform.OS === 'ios';
-    const subscriptions = [
-      Keyboard.addListener(isIos ? 'keyboardWillShow' : 'keyboardDidShow', () =>
-        setIsVisible(true),
-      ),
-      Keyboard.addListener(isIos ? 'keyboardWillHide' : 'keyboardDidHide', () =>
-        setIsVisible(false),
-      ),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-
-  return isVisible;
-}
-
-/** The bottom safe-area inset, or 0 while the keyboard covers it. */
-export function useUncoveredBottomInset(): number {
-  const { bottom } = useSafeAreaInsets();
-  return useKeyboardVisibility() ? 0 : bottom;
-}
 
 interface KeyboardFrameProps extends PropsWithChildren {
   style?: StyleProp<ViewStyle>;

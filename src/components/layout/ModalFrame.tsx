@@ -1,19 +1,23 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useColors';
+import { useIsKeyboardOverCompactHeight, useUncoveredBottomInset } from '../../hooks/windowSpace';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { MAX_BAR_FONT_SCALE } from '../../styles/metrics';
 import { AppText } from '../AppText';
 import { CancelButton } from '../buttons/CancelButton';
-import { KeyboardFrame, useUncoveredBottomInset } from './KeyboardFrame';
+import { KeyboardFrame } from './KeyboardFrame';
 
 /** The root of a modal screen: Cancel, a title, and content that stays above the keyboard. */
 export function ModalFrame({ title, children }: PropsWithChildren<{ title: string }>) {
   const paddingBottom = useUncoveredBottomInset();
+  const isHeaderHidden = useIsKeyboardOverCompactHeight();
 
   return (
     <KeyboardFrame style={{ backgroundColor: useColors().background }}>
-      <View style={[layoutStyles.contentColumn, styles.header]}>
+      <View
+        style={[layoutStyles.contentColumn, styles.header, isHeaderHidden && layoutStyles.hidden]}
+      >
         <View style={styles.side}>
           <CancelButton />
         </View>

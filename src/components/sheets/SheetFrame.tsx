@@ -1,6 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import type { PropsWithChildren } from 'react';
-import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Pressable, StyleSheet, View } from 'react-native';
+import { useIsKeyboardOverCompactHeight, useUncoveredBottomInset } from '../../hooks/windowSpace';
 import { layoutStyles } from '../../styles/layoutStyles';
 import {
   GAP,
@@ -10,7 +11,8 @@ import {
   SHEET_RADIUS,
 } from '../../styles/metrics';
 import { AppText } from '../AppText';
-import { KeyboardFrame, useUncoveredBottomInset } from '../layout/KeyboardFrame';
+import { FormScrollView } from '../forms/FormScrollView';
+import { KeyboardFrame } from '../layout/KeyboardFrame';
 import { useDragToClose } from './useDragToClose';
 
 export interface SheetContentProps extends PropsWithChildren {
@@ -25,11 +27,15 @@ export function SheetFrame(props: SheetContentProps & { onClose(): void }) {
   const { title, subtitle, hasOwnList = false, onClose, children } = props;
   const styles = useStyles();
   const paddingBottom = useUncoveredBottomInset();
+  const isHeaderHidden = useIsKeyboardOverCompactHeight();
   const { translateY, panHandlers } = useDragToClose(onClose);
 
   return (
     <KeyboardFrame style={styles.backdrop}>
-      <View style={styles.layer} onAccessibilityEscape={onClose}>
+      <View
+        style={[styles.layer, !isHeaderHidden && styles.insetLayer]}
+        onAccessibilityEscape={onClose}
+      >
         <Pressable
           role="button"
           aria-label="Close"
@@ -40,10 +46,11 @@ export function SheetFrame(props: SheetContentProps & { onClose(): void }) {
           style={[
             styles.sheet,
             hasOwnList && layoutStyles.fill,
+            isHeaderHidden && styles.headerlessSheet,
             { paddingBottom, transform: [{ translateY }] },
           ]}
         >
-          <View {...panHandlers} style={styles.header}>
+          <View {...panHandlers} style={[styles.header, isHeaderHidden && layoutStyles.hidden]}>
             <View style={styles.handle} />
             {title ? (
               <AppText
@@ -64,9 +71,7 @@ export function SheetFrame(props: SheetContentProps & { onClose(): void }) {
           {hasOwnList ? (
             children
           ) : (
-            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-              {children}
-            </ScrollView>
+            <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
           )}
         </Animated.View>
       </View>
@@ -76,7 +81,8 @@ export function SheetFrame(props: SheetContentProps & { onClose(): void }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.backdrop },
-  layer: { flex: 1, justifyContent: 'flex-end', paddingTop: 44 },
+  layer: { flex: 1, justifyContent: 'flex-end' },
+  insetLayer: { paddingTop: 44 },
   sheet: {
     flexShrink: 1,
     alignSelf: 'center',
@@ -86,6 +92,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderTopRightRadius: SHEET_RADIUS,
     backgroundColor: colors.surface,
   },
+  headerlessSheet: { paddingTop: GAP },
   header: { paddingHorizontal: SCREEN_PADDING, paddingBottom: GAP },
   handle: {
     alignSelf: 'center',

@@ -45,7 +45,8 @@ export function ApplianceForm({ editorData, isDuplicate }: ApplianceFormProps) {
           sourceApplianceId: appliance?.id,
         });
     if (isWarrantyReminderEnabled && canRemindOfWarranty(input.warrantyExpiry, today)) {
-      await notificationService.requestPermissionOnce();
+      // Not awaited: the appliance is saved, so the editor closes whatever the prompt does.
+      notificationService.requestPermissionOnce();
     }
     return savedAppliance;
   }

@@ -23,7 +23,7 @@ export function IdentityFields({ form, suggestions, isNew }: IdentityFieldsProps
             form={form}
             name="name"
             label="Name"
-            placeholder="Fridge, washer, boiler…"
+            placeholder="Fridge, washer…"
             nextName="brand"
             autoFocus={isNew}
           />
