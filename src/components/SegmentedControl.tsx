@@ -57,7 +57,7 @@ const useStyles = makeStyles(({ colors }) => ({
   segment: { flexGrow: 1, minWidth: 64, minHeight: TOUCH_TARGET_SIZE, padding: 3 },
   indicator: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 4, borderRadius: 9 },
   selectedIndicator: {
-    backgroundColor: colors.surface,
+    backgroundColor: colors.selectedSegment,
     boxShadow: '0 1px 3px rgba(0, 0, 0, 0.16)',
   },
   label: { fontSize: 14, lineHeight: 20, textAlign: 'center' },

@@ -19,6 +19,7 @@ const COLOR_PAIRS = [
     ['background', 'surface', 'inputBackground'].map(ground => [color, ground]),
   ),
   ...Object.values(TONES).map(({ foreground, background }) => [foreground, background]),
+  ['primary', 'selectedSegment'],
   ['onPrimary', 'primary'],
   ['onPrimary', 'error'],
   ['identifierValue', 'identifierCard'],

@@ -46,13 +46,16 @@ export function PreferencesCard() {
           value={settings.currency}
           onPress={() => setOpenPicker('currency')}
         />
-        <View style={styles.themeRow}>
-          <SegmentedControl
-            label="Theme"
-            options={THEME_OPTIONS}
-            value={settings.themePreference}
-            onChange={themePreference => updateAction.run({ themePreference })}
-          />
+        <View>
+          <ListRow title="Theme" icon="contrast-outline" />
+          <View style={styles.themeOptions}>
+            <SegmentedControl
+              label="Theme"
+              options={THEME_OPTIONS}
+              value={settings.themePreference}
+              onChange={themePreference => updateAction.run({ themePreference })}
+            />
+          </View>
         </View>
       </CardGroup>
       <ThemedDateTimePicker
@@ -74,5 +77,5 @@ export function PreferencesCard() {
 }
 
 const styles = StyleSheet.create({
-  themeRow: { paddingHorizontal: CARD_PADDING, paddingVertical: GAP },
+  themeOptions: { paddingHorizontal: CARD_PADDING, paddingBottom: GAP },
 });
