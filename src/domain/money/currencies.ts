@@ -1,8 +1,10 @@
-import { foldProse } from '../textFolding';
+import { compareText, foldProse } from '../textFolding';
 import currencyNames from './currencyNames.json';
 
 /** English names by ISO 4217 code, from the Unicode CLDR. */
 const CURRENCY_NAMES: Readonly<Record<string, string>> = currencyNames;
+
+const COMMON_CURRENCIES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'JPY'];
 
 // ISO 4217 minor units. They define what a stored amount means, so they are fixed here: the
 // values in `Intl` differ between platforms and releases.
@@ -31,10 +33,16 @@ export function getCurrencyName(code: string): string {
   return CURRENCY_NAMES[code] ?? code;
 }
 
-/** Lists the currencies whose code or name holds `searchText`, with `selectedCode` first. */
+/**
+ * Lists the currencies whose code or name contains `searchText`: `selectedCode`, the common ones,
+ * then the others by name.
+ */
 export function searchCurrencies(searchText: string, selectedCode: string) {
   const foldedText = foldProse(searchText).trim();
-  return [...new Set([selectedCode, ...Object.keys(CURRENCY_NAMES)])]
+  const codesByName = Object.keys(CURRENCY_NAMES).sort((first, second) =>
+    compareText(getCurrencyName(first), getCurrencyName(second)),
+  );
+  return [...new Set([selectedCode, ...COMMON_CURRENCIES, ...codesByName])]
     .map(code => ({ code, name: getCurrencyName(code) }))
     .filter(({ code, name }) => foldProse(`${code} ${name}`).includes(foldedText));
 }
