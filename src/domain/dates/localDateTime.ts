@@ -29,10 +29,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 }
 
 export function toLocalDateTime(timestamp: number, timeZone: string): LocalDateTime {
-  const parts = getFormatter(timeZone).formatToParts(timestamp);
-  const { year, month, day, hour, minute } = Object.fromEntries(
-    parts.map(part => [part.type, part.value.padStart(2, '0')]),
-  );
+  // `en-GB` formats as `31/01/2025, 09:00`. Not every Hermes build for iOS has `formatToParts`.
+  const [day, month, year, hour, minute] = getFormatter(timeZone).format(timestamp).split(/\D+/);
   return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
