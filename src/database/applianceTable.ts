@@ -9,7 +9,9 @@ export type ApplianceSummary = Pick<
   photoRelPath: string | null;
 };
 
-export type SuggestedColumn = 'brand' | 'room' | 'retailer';
+export type ApplianceWithPhoto = Appliance & ApplianceSummary;
+
+type SuggestedColumn = 'brand' | 'room' | 'retailer';
 
 const PHOTO_REL_PATH_SQL = `(
   SELECT relPath FROM attachments
@@ -27,8 +29,12 @@ export const applianceTable = {
     );
   },
 
+  listAllWithPhoto(reader: SqlReader): Promise<ApplianceWithPhoto[]> {
+    return reader.queryRows(`SELECT *, ${PHOTO_REL_PATH_SQL} FROM appliances ORDER BY rowid`);
+  },
+
   async findWithPhoto(reader: SqlReader, id: string) {
-    const [appliance] = await reader.queryRows<Appliance & ApplianceSummary>(
+    const [appliance] = await reader.queryRows<ApplianceWithPhoto>(
       `SELECT *, ${PHOTO_REL_PATH_SQL} FROM appliances WHERE id = ?`,
       [id],
     );

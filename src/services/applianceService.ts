@@ -1,4 +1,8 @@
-import { applianceTable, type ApplianceSummary } from '../database/applianceTable';
+import {
+  applianceTable,
+  type ApplianceSummary,
+  type ApplianceWithPhoto,
+} from '../database/applianceTable';
 import { attachmentTable } from '../database/attachmentTable';
 import { eventTable } from '../database/eventTable';
 import { reminderTable } from '../database/reminderTable';
@@ -21,8 +25,7 @@ import { assertFreeSlots } from './freeLimit';
 import type { ServiceContext } from './serviceContext';
 import { deleteAttachmentFiles, getAttachmentUri } from './storage/attachmentFiles';
 
-export type { ApplianceSummary };
-export type ApplianceWithPhoto = Appliance & ApplianceSummary;
+export type { ApplianceSummary, ApplianceWithPhoto };
 
 interface SaveOptions {
   isWarrantyReminderEnabled: boolean;

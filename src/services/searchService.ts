@@ -9,7 +9,7 @@ export function createSearchService({ database }: ServiceContext) {
   return {
     /** The phone's SQLite folds only ASCII case and has no FTS, so matching runs on this index. */
     async loadSearchIndex() {
-      const appliances = await applianceTable.listAll(database);
+      const appliances = await applianceTable.listAllWithPhoto(database);
       appliances.sort((first, second) => compareText(first.name, second.name));
       return buildSearchIndex(
         appliances,

@@ -63,3 +63,12 @@ test.each(['_', '.*', ' '])('"%s" is not a wildcard', searchText => {
 test('a match in an appliance’s own fields precedes a match in an event', () => {
   expect(listMatches('oven')).toEqual(['Oven.name', 'Dryer.eventNote']);
 });
+
+test('an indexed appliance has its photo', async () => {
+  const { createAttachment, searchService } = await createTestServices();
+  const photo = await createAttachment({ kind: 'photo', mimeType: 'image/jpeg' });
+
+  const [{ appliance }] = await searchService.loadSearchIndex();
+
+  expect(appliance.photoRelPath).toBe(photo.relPath);
+});

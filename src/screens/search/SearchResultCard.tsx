@@ -5,9 +5,9 @@ import { ApplianceAvatar } from '../../components/ApplianceAvatar';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { CardGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import type { Appliance } from '../../domain/records/appliance';
 import type { SearchEntry } from '../../domain/search/searchIndex';
 import type { SearchQuery, SearchResult } from '../../domain/search/searchQuery';
+import type { ApplianceWithPhoto } from '../../services/applianceService';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { GAP } from '../../styles/metrics';
 import { SearchMatchRow } from './SearchMatchRow';
@@ -16,7 +16,7 @@ const INITIAL_MATCH_COUNT = 3;
 const MATCH_PAGE_SIZE = 20;
 
 interface SearchResultCardProps {
-  result: SearchResult<Appliance>;
+  result: SearchResult<ApplianceWithPhoto>;
   query: SearchQuery;
 }
 

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SectionTitle } from '../../components/Section';
 import { StateMessage } from '../../components/StateMessage';
-import type { Appliance } from '../../domain/records/appliance';
 import type { SearchDocument } from '../../domain/search/searchIndex';
 import {
   parseSearchQuery,
@@ -12,16 +11,17 @@ import {
   type SearchResult,
 } from '../../domain/search/searchQuery';
 import { formatCount } from '../../domain/textFormat';
+import type { ApplianceWithPhoto } from '../../services/applianceService';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { SearchResultCard } from './SearchResultCard';
 
 interface SearchResultsProps {
-  documents: SearchDocument<Appliance>[];
+  documents: SearchDocument<ApplianceWithPhoto>[];
   searchText: string;
 }
 
 export function SearchResults({ documents, searchText }: SearchResultsProps) {
-  const listRef = useRef<FlashListRef<SearchResult<Appliance>>>(null);
+  const listRef = useRef<FlashListRef<SearchResult<ApplianceWithPhoto>>>(null);
   const insets = useSafeAreaInsets();
   const query = useMemo(() => parseSearchQuery(searchText), [searchText]);
   const results = useMemo(() => searchAppliances(documents, query), [documents, query]);
