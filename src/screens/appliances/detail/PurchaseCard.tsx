@@ -4,8 +4,7 @@ import { View, type ViewProps } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CardGroup } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import { formatCalendarDate } from '../../../domain/dates/dateFormat';
-import { formatAmount } from '../../../domain/money/amountFormat';
+import { listPurchaseDetails } from '../../../domain/export/applianceRecord';
 import type { Appliance } from '../../../domain/records/appliance';
 import { CARD_PADDING, GAP } from '../../../styles/metrics';
 
@@ -17,13 +16,8 @@ interface PurchaseCardProps extends Pick<ViewProps, 'onLayout'> {
 export function PurchaseCard({ appliance, isRetailerMatched, onLayout }: PurchaseCardProps) {
   const navigation = useNavigation();
   const styles = useStyles();
-  const { purchaseDate, priceMinor, currency, retailer, installDate } = appliance;
-  const rows = [
-    { label: 'Purchased', value: purchaseDate && formatCalendarDate(purchaseDate) },
-    { label: 'Price', value: priceMinor === null ? null : formatAmount(priceMinor, currency) },
-    { label: 'Retailer', value: retailer, isMatched: isRetailerMatched },
-    { label: 'Installed', value: installDate && formatCalendarDate(installDate) },
-  ].filter(row => row.value !== null);
+  const rows = listPurchaseDetails(appliance).filter(row => row.value !== null);
+  const matchedLabel = isRetailerMatched ? 'Retailer' : null;
 
   if (rows.length === 0) {
     return (
@@ -41,8 +35,12 @@ export function PurchaseCard({ appliance, isRetailerMatched, onLayout }: Purchas
   return (
     <View onLayout={onLayout}>
       <CardGroup>
-        {rows.map(({ label, value, isMatched }) => (
-          <View key={label} accessible style={[styles.row, isMatched && styles.matchedRow]}>
+        {rows.map(({ label, value }) => (
+          <View
+            key={label}
+            accessible
+            style={[styles.row, label === matchedLabel && styles.matchedRow]}
+          >
             <AppText color="textSecondary">{label}</AppText>
             <AppText variant="emphasis" style={styles.value}>
               {value}
