@@ -7,7 +7,7 @@ export function createSettingsService(adapters: ServiceAdapters, changeNotifier:
   const settings = createStoredValue(adapters, {
     key: 'settings',
     schema: settingsSchema,
-    createDefaultValue: () => createDefaultSettings(adapters.device.getCurrency()),
+    defaultValue: createDefaultSettings(adapters.device.getCurrency()),
     onChange: changeNotifier.notifyChange,
   });
 

@@ -10,7 +10,7 @@ export function createUnlockService(adapters: ServiceAdapters, changeNotifier: C
   const entitlement = createStoredValue(adapters, {
     key: 'entitlement',
     schema: entitlementSchema,
-    createDefaultValue: () => ({ unlocked: false, productId: UNLOCK_PRODUCT_ID, unlockedAt: null }),
+    defaultValue: { unlocked: false, productId: UNLOCK_PRODUCT_ID, unlockedAt: null },
     onChange: changeNotifier.notifyChange,
   });
 

@@ -41,3 +41,15 @@ test('unreadable stored settings give the defaults', async () => {
     defaultReminderTime: '09:00',
   });
 });
+
+test('an invalid stored setting does not discard the others', async () => {
+  const { adapters, relaunch } = await createTestServices();
+  adapters.keyValueStore.setString('settings', '{"currency":"NOK","themePreference":"sepia"}');
+
+  const { settingsService } = await relaunch();
+
+  expect(settingsService.getSettings()).toMatchObject({
+    currency: 'NOK',
+    themePreference: 'system',
+  });
+});
