@@ -5,16 +5,12 @@ type StartupState = { status: 'opening' | 'ready' } | { status: 'failed'; error:
 
 export type Startup = StartupState & { retry(): void };
 
-/**
- * Opens the database, then starts the background tasks once the first screen has painted. A time
- * zone change while the app is open reschedules the notifications.
- */
+/** Opens the database, then starts the background tasks once the first screen has painted. */
 export function useStartup(): Startup {
   const { lifecycleService } = useServices();
   const { logger } = useAdapters();
   const startUpdates = useAppStore(state => state.startUpdates);
   const hasFirstPaint = useAppStore(state => state.hasFirstPaint);
-  const timeZone = useAppStore(state => state.timeZone);
   const [state, setState] = useState<StartupState>({ status: 'opening' });
 
   const openDatabase = useCallback(async () => {
@@ -37,12 +33,6 @@ export function useStartup(): Startup {
     () => (hasFirstPaint ? lifecycleService.startBackgroundTasks() : undefined),
     [hasFirstPaint, lifecycleService],
   );
-
-  useEffect(() => {
-    if (hasFirstPaint) {
-      lifecycleService.reconcileNotifications();
-    }
-  }, [hasFirstPaint, timeZone, lifecycleService]);
 
   function retry() {
     setState({ status: 'opening' });

@@ -25,8 +25,6 @@ export function createLifecycleService(context: ServiceContext, tasks: Backgroun
   }
 
   return {
-    reconcileNotifications,
-
     async openDatabase(): Promise<void> {
       await fileSystem.excludeFromCloudBackup(getDataDirectory(fileSystem));
       await database.open();

@@ -28,7 +28,7 @@ export function createAppStore(services: Services, clock: Clock) {
     };
   }
 
-  return createStore<AppStoreState>(setState => ({
+  return createStore<AppStoreState>((setState, getState) => ({
     ...readCurrentState(),
     hasFirstPaint: false,
     markFirstPaint: () => setState({ hasFirstPaint: true }),
@@ -41,7 +41,16 @@ export function createAppStore(services: Services, clock: Clock) {
         clearTimeout(minuteTimer);
         const delayToNextMinute =
           millisecondsInMinute - (clock.getTimestamp() % millisecondsInMinute);
-        minuteTimer = setTimeout(refreshState, delayToNextMinute);
+        minuteTimer = setTimeout(handleMinuteChange, delayToNextMinute);
+      }
+
+      /** No event reports a new time zone, which changes the notifications' fire times. */
+      function handleMinuteChange() {
+        const previousTimeZone = getState().timeZone;
+        refreshState();
+        if (getState().timeZone !== previousTimeZone) {
+          services.changeNotifier.notifyChange();
+        }
       }
 
       refreshState();
