@@ -106,3 +106,14 @@ test('a revocation keeps every appliance visible', async () => {
   await waitFor(() => expect(screen.getByText('3 of 2 free')).toBeVisible());
   expect(screen.getAllByText('Fridge')).toHaveLength(3);
 });
+
+test('a purchase that arrives after a timeout removes the failure message', async () => {
+  const { adapters } = await renderApp();
+  await pressButton('0 of 2 free');
+  adapters.billing.setNextAnswer('unavailable');
+  await pressButton(BUY_LABEL);
+
+  await flushUpdates(() => adapters.billing.emitStatus('owned'));
+
+  expect(screen.queryByText('Store unavailable, try again')).toBeNull();
+});
