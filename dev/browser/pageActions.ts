@@ -19,12 +19,14 @@ export async function waitForText(page: Page, text: string | RegExp): Promise<vo
   await page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
+export async function searchFor(page: Page, query: string): Promise<void> {
+  await pressButton(page, /^Search/);
+  await typeInto(page, /^Search/, query);
+}
+
 /** `value` is `YYYY-MM-DD` for a date field and `HH:mm` for a time field. */
 export async function pickDateOrTime(page: Page, label: string, value: string): Promise<void> {
-  await page
-    .getByRole('button', { name: new RegExp(`^${label}, `) })
-    .last()
-    .click();
+  await pressButton(page, new RegExp(`^${label}, `));
   await typeInto(page, /^System (date|time) picker$/, value);
   await answerAlert(page, 'Confirm');
 }

@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { Browser } from 'playwright-core';
 import { openPreviewPage } from '../browser/previewPage';
 import { PROJECT_DIRECTORY } from '../browser/previewServer';
+import { auditPage } from './auditPage';
 import { VARIANTS, type Scene } from './scene';
 
 /** Longer than the app's transitions, and shorter than a toast. */
@@ -30,6 +31,7 @@ export async function captureScene(
   await page.screenshot({
     path: path.join(PROJECT_DIRECTORY, 'screenshots', `${scene.name}.${variantName}.png`),
   });
+  const auditProblems = await auditPage(page);
   await preview.closePage();
-  return [...sceneErrors, ...preview.listProblems()];
+  return [...sceneErrors, ...auditProblems, ...preview.listProblems()];
 }

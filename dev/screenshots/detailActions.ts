@@ -1,5 +1,5 @@
 import type { PreviewPage } from '../browser/previewPage';
-import { pressButton, typeInto } from '../browser/pageActions';
+import { pressButton, pressTab, searchFor, waitForText } from '../browser/pageActions';
 import type { Scene } from './scene';
 
 type TabName = 'Parts' | 'Timeline' | 'Files';
@@ -9,12 +9,11 @@ export const SAMPLE_PARAMETERS = { dataset: 'sample' } as const;
 /** Opens a tab of the appliance whose name starts with `namePrefix`. */
 export async function openDetailTab(preview: PreviewPage, namePrefix: string, tabName: TabName) {
   await openSearchResult(preview, namePrefix, new RegExp(`^${namePrefix}`));
-  await preview.page.getByRole('tab', { name: tabName }).click();
+  await pressTab(preview.page, tabName);
 }
 
 export async function openSearchResult({ page }: PreviewPage, query: string, resultName: RegExp) {
-  await pressButton(page, /^Search/);
-  await typeInto(page, /^Search/, query);
+  await searchFor(page, query);
   await pressButton(page, resultName);
 }
 
@@ -24,10 +23,9 @@ export function createTabScenes(tabName: TabName): Scene[] {
 
   async function openWithQueries(preview: PreviewPage, queries: 'stalled' | 'failing') {
     await openSearchResult(preview, 'Fridge', /^Fridge/);
-    const tab = preview.page.getByRole('tab', { name: tabName });
-    await tab.waitFor();
+    await waitForText(preview.page, tabName);
     await preview.callControl('updateSettings', { queries });
-    await tab.click();
+    await pressTab(preview.page, tabName);
   }
 
   return [

@@ -1,13 +1,17 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
+import { Semaphore } from 'async-mutex';
 import { launchChromium } from '../browser/chromium.mjs';
 import { startPreviewServer } from '../browser/previewServer';
 import { captureScene } from './captureScene';
 import { VARIANTS, type Scene } from './scene';
 
 // Usage: npm run screenshots -- [part of a scene name]... [--variant light,dark] [--url <server>]
+
+const MAX_OPEN_PAGE_COUNT = Math.min(3, availableParallelism());
 
 async function loadScenes(): Promise<Scene[]> {
   const directory = path.join(__dirname, 'scenes');
@@ -19,21 +23,27 @@ async function loadScenes(): Promise<Scene[]> {
   return sceneModules.flatMap(({ scenes }) => scenes);
 }
 
+function reportCapture(imageName: string, problems: string[]): void {
+  console.log(`${problems.length === 0 ? 'ok    ' : 'FAILED'} screenshots/${imageName}.png`);
+  for (const problem of new Set(problems)) {
+    console.log(`       ${problem}`);
+    process.exitCode = 1;
+  }
+}
+
 async function captureScenes(serverUrl: string, scenes: Scene[], variantNames: string[]) {
   const browser = await launchChromium();
-  try {
-    for (const scene of scenes) {
-      for (const variantName of variantNames) {
+  const semaphore = new Semaphore(MAX_OPEN_PAGE_COUNT);
+  const captures = scenes.flatMap(scene =>
+    variantNames.map(variantName =>
+      semaphore.runExclusive(async () => {
         const problems = await captureScene(browser, serverUrl, scene, variantName);
-        console.log(
-          `${problems.length === 0 ? 'ok    ' : 'FAILED'} screenshots/${scene.name}.${variantName}.png`,
-        );
-        for (const problem of new Set(problems)) {
-          console.error(`       ${problem}`);
-          process.exitCode = 1;
-        }
-      }
-    }
+        reportCapture(`${scene.name}.${variantName}`, problems);
+      }),
+    ),
+  );
+  try {
+    await Promise.all(captures);
   } finally {
     await browser.close();
   }
