@@ -9,7 +9,7 @@ export function createNotificationService(context: ServiceContext) {
   const reconciler = createNotificationReconciler(context);
   const reconcileLock = new Mutex();
   // Separate from `context.changeNotifier`, which reloads every screen and starts another run.
-  const statusNotifier = createChangeNotifier();
+  const statusNotifier = createChangeNotifier(logger);
   let queuedRun: Promise<void> | null = null;
   let permission: NotificationPermission | null = null;
   let failedReminderIds: string[] = [];
@@ -33,7 +33,7 @@ export function createNotificationService(context: ServiceContext) {
   return {
     reconcileNotifications,
 
-    /** Shows the system prompt unless it was answered before, then schedules. It never rejects. */
+    /** Prompts unless the user has answered before, then schedules. It never rejects: do not await it. */
     async requestPermissionOnce(): Promise<void> {
       try {
         if ((await reminderScheduler.permission()) === 'undetermined') {

@@ -9,7 +9,7 @@ import { createUnlockService } from './unlockService';
 /** Creates the dependencies that all feature services share. */
 export function createServiceContext(adapters: ServiceAdapters) {
   const { clock, sqlite } = adapters;
-  const changeNotifier = createChangeNotifier();
+  const changeNotifier = createChangeNotifier(adapters.logger);
   const writeLock = new Mutex();
 
   return {

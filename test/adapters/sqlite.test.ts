@@ -79,6 +79,17 @@ test('closing a replaced connection leaves its successor open', async () => {
   expect(await connection.queryRows('SELECT id FROM appliance')).toEqual([{ id: 'a' }]);
 });
 
+test('a replaced connection cannot commit', async () => {
+  const replacedConnection = await sqlite.openConnection();
+  await sqlite.openConnection();
+
+  const commit = replacedConnection.executeBatch([
+    { sql: 'DELETE FROM parts', parameterSets: [[]] },
+  ]);
+
+  await expect(commit).rejects.toThrow('closed or replaced');
+});
+
 test('close waits for a running query', async () => {
   const connection = await sqlite.openConnection();
   const rows = connection.queryRows('SELECT id FROM appliance');

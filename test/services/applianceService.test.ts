@@ -30,6 +30,15 @@ describe('saving', () => {
     });
   });
 
+  test('a save succeeds although a change listener throws', async () => {
+    const { addAppliance, changeNotifier } = await createApplianceFixture();
+    changeNotifier.subscribeToChanges(() => {
+      throw new Error('Listener failure');
+    });
+
+    expect(await addAppliance({ name: 'Oven' })).toMatchObject({ name: 'Oven' });
+  });
+
   test('text is trimmed, and blank text is stored as null', async () => {
     const { addAppliance } = await createApplianceFixture();
 

@@ -30,9 +30,19 @@ export function createSqliteAdapter(logger: Logger): Sqlite {
   }
 
   function wrapConnection(connection: NitroSQLiteConnection): SqliteConnection {
+    // The library addresses a connection by name, so a replaced one would reach its successor.
+    function runStatement<Result>(execute: () => Promise<Result>): Promise<Result> {
+      return mutex.runExclusive(() => {
+        if (connection !== activeConnection) {
+          throw new Error(`This connection to ${DATABASE_NAME} was closed or replaced`);
+        }
+        return execute();
+      });
+    }
+
     return {
       async queryRows<Row>(sql: string, parameters?: SqlValue[]) {
-        const result = await mutex.runExclusive(() => connection.executeAsync(sql, parameters));
+        const result = await runStatement(() => connection.executeAsync(sql, parameters));
         return result.rows._array as Row[];
       },
 
@@ -42,15 +52,12 @@ export function createSqliteAdapter(logger: Logger): Sqlite {
           query: sql,
           params: parameterSets,
         }));
-        await mutex
-          .runExclusive(() => connection.executeBatchAsync(batch))
-          .catch(rethrowWriteError);
+        await runStatement(() => connection.executeBatchAsync(batch)).catch(rethrowWriteError);
       },
 
       close() {
         mutex
           .runExclusive(() => {
-            // The library closes by name, so a replaced connection would close its successor.
             if (connection === activeConnection) {
               closeActiveConnection();
             }
