@@ -48,12 +48,6 @@ const MISSING_INTL_APIS = [
   'supportedValuesOf',
 ];
 
-const missingIntlRestrictions = MISSING_INTL_APIS.map(property => ({
-  object: 'Intl',
-  property,
-  message: HERMES_MESSAGE,
-}));
-
 module.exports = [
   { ignores: ['android/', 'ios/', '**/build/', 'coverage/', 'screenshots/', 'vendor/'] },
   ...reactNativeConfig,
@@ -101,7 +95,11 @@ module.exports = [
       ],
       'no-restricted-properties': [
         'error',
-        ...missingIntlRestrictions,
+        ...MISSING_INTL_APIS.map(property => ({
+          object: 'Intl',
+          property,
+          message: HERMES_MESSAGE,
+        })),
         { property: 'formatToParts', message: 'Hermes on iOS lacks it on Intl.NumberFormat.' },
       ],
       'no-restricted-syntax': [
@@ -112,11 +110,6 @@ module.exports = [
         },
       ],
     },
-  },
-  {
-    // This module calls formatToParts on Intl.DateTimeFormat, where Hermes supports it.
-    files: ['src/domain/dates/localDateTime.ts'],
-    rules: { 'no-restricted-properties': ['error', ...missingIntlRestrictions] },
   },
   {
     files: ['src/**/*.ts', 'src/**/*.tsx'],

@@ -6,13 +6,14 @@ import { useAdapters } from '../hooks/appContext';
 import type { ToastAction } from '../hooks/toasts';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { layoutStyles } from '../styles/layoutStyles';
-import { CARD_PADDING, CARD_RADIUS, TOUCH_TARGET_SIZE } from '../styles/metrics';
+import { CARD_PADDING, CARD_RADIUS, TAB_BAR_HEIGHT, TOUCH_TARGET_SIZE } from '../styles/metrics';
 import { AppText } from './AppText';
+import { FLOATING_BUTTON_CLEARANCE } from './buttons/FloatingAddButton';
 import { Touchable } from './buttons/Touchable';
 import { Icon } from './Icon';
 
-/** Clears the tab bar and a screen's bottom button. */
-const BOTTOM_CLEARANCE = 76;
+/** Clears the tab bar and the floating button, so that a tap meant for it never lands on Undo. */
+const BOTTOM_CLEARANCE = TAB_BAR_HEIGHT + FLOATING_BUTTON_CLEARANCE;
 const INSTANT_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 type ToastCardProps = ToastConfigParams<{ action?: ToastAction }>;

@@ -9,11 +9,10 @@ import { useColors } from '../hooks/useColors';
 import { ApplianceListScreen } from '../screens/appliances/list/ApplianceListScreen';
 import { ReminderListScreen } from '../screens/reminders/ReminderListScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TAB_BAR_HEIGHT } from '../styles/metrics';
 import { FONTS } from '../styles/textStyles';
 import type { HomeTabParams } from './routes';
 import { useNotificationNavigation } from './useNotificationNavigation';
-
-const TAB_BAR_HEIGHT = 54;
 
 const Tabs = createBottomTabNavigator<HomeTabParams>();
 

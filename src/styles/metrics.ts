@@ -10,6 +10,7 @@ export const PILL_RADIUS = 999;
 export const TOUCH_TARGET_SIZE = 44;
 export const INPUT_HEIGHT = 48;
 export const BUTTON_HEIGHT = 50;
+export const TAB_BAR_HEIGHT = 54;
 
 /** Caps the content column in landscape. */
 export const MAX_CONTENT_WIDTH = 640;

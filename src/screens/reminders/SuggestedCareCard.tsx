@@ -47,7 +47,7 @@ export function SuggestedCareCard({
       onAddPress?.();
       const reminder = await reminderService.addSuggestedReminder(applianceId, suggestion);
       if (reminder) {
-        await notificationService.requestPermissionOnce();
+        notificationService.requestPermissionOnce();
         showConfirmationToast(`Added. First due on ${formatCalendarDate(reminder.dueDate)}`);
       }
     },

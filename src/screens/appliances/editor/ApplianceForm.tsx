@@ -45,7 +45,6 @@ export function ApplianceForm({ editorData, isDuplicate }: ApplianceFormProps) {
           sourceApplianceId: appliance?.id,
         });
     if (isWarrantyReminderEnabled && canRemindOfWarranty(input.warrantyExpiry, today)) {
-      // Not awaited: the appliance is saved, so the editor closes whatever the prompt does.
       notificationService.requestPermissionOnce();
     }
     return savedAppliance;

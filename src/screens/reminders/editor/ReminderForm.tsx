@@ -48,7 +48,7 @@ export function ReminderForm({ reminder, appliances, fixedApplianceId }: Reminde
       await reminderService.createReminder(applianceId, input);
     }
     if (input.state === 'active') {
-      await notificationService.requestPermissionOnce();
+      notificationService.requestPermissionOnce();
     }
   }
 
