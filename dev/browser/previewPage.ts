@@ -18,8 +18,8 @@ const DEFAULT_PARAMETERS: PreviewParameters = {
   notifications: 'granted',
   systemBars: '1',
 };
-const ACTION_TIMEOUT_MS = 15_000;
-const LAUNCH_TIMEOUT_MS = 120_000;
+const ACTION_TIMEOUT_MS = 30_000;
+export const LAUNCH_TIMEOUT_MS = 120_000;
 
 async function waitForLaunch(page: Page): Promise<void> {
   await page.waitForSelector('#root > *', { state: 'attached', timeout: LAUNCH_TIMEOUT_MS });

@@ -1,4 +1,4 @@
-import { execFile, spawn } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -15,6 +15,19 @@ const VITE_OPTIONS = {
 export interface PreviewServer {
   url: string;
   stopServer(): Promise<void>;
+}
+
+/** Resolves with the URL that Vite prints once it is listening. */
+export function waitForServerUrl(server: ChildProcess): Promise<string> {
+  return new Promise((resolve, reject) => {
+    server.on('exit', exitCode => reject(new Error(`Vite exited with code ${exitCode}`)));
+    server.stdout?.on('data', chunk => {
+      const match = /http:\/\/localhost:\d+/.exec(String(chunk));
+      if (match !== null) {
+        resolve(match[0]);
+      }
+    });
+  });
 }
 
 /** Builds the production preview into a directory of its own, and serves it on a free port. */
@@ -39,15 +52,7 @@ export async function startPreviewServer(): Promise<PreviewServer> {
         stdio: ['pipe', 'pipe', 'inherit'],
       },
     );
-    const url = await new Promise<string>((resolve, reject) => {
-      server.on('exit', exitCode => reject(new Error(`vite preview exited with code ${exitCode}`)));
-      server.stdout.on('data', chunk => {
-        const match = /http:\/\/localhost:\d+/.exec(String(chunk));
-        if (match !== null) {
-          resolve(match[0]);
-        }
-      });
-    });
+    const url = await waitForServerUrl(server);
 
     return {
       url,

@@ -22,8 +22,11 @@ afterEach(async () => {
 afterAll(() => browser.close());
 
 /** Opens a fresh install. A console error or warning, or a remote request, fails the test. */
-export async function openApp(options?: PreviewPageOptions): Promise<PreviewPage> {
-  const preview = await openPreviewPage(browser, String(process.env.PREVIEW_URL), options);
+export async function openApp(
+  options?: PreviewPageOptions,
+  serverUrl = String(process.env.PREVIEW_URL),
+): Promise<PreviewPage> {
+  const preview = await openPreviewPage(browser, serverUrl, options);
   openPreviews.push(preview);
   return preview;
 }

@@ -1,4 +1,4 @@
-import { pressButton, typeInto, waitForText } from '../../dev/browser/pageActions';
+import { pressButton, searchFor, typeInto, waitForText } from '../../dev/browser/pageActions';
 import { openApp } from './openApp';
 
 test('an appliance added before a reload is found by part of its serial', async () => {
@@ -10,8 +10,7 @@ test('an appliance added before a reload is found by part of its serial', async 
   await waitForText(page, 'XR-4471');
 
   await reloadApp();
-  await pressButton(page, 'Search');
-  await typeInto(page, /^Search/, '4471');
+  await searchFor(page, '4471');
 
   expect(await page.getByText('Serial: XR-4471').textContent()).toBe('Serial: XR-4471');
 });
