@@ -12,7 +12,8 @@
 .framed-preview iframe {
   flex: none;
   width: 390px;
-  height: 844px;
+  /* The padding and the border take 52px of the window. */
+  height: min(844px, 100vh - 52px);
   border: 10px solid #17151a;
   border-radius: 56px;
   background: #17151a;
@@ -26,6 +27,8 @@
   flex: none;
   gap: 12px;
   width: 300px;
+  max-height: calc(100vh - 32px);
+  overflow-y: auto;
   font-size: 13px;
 }
 
