@@ -8,6 +8,7 @@ import { eventTable } from '../database/eventTable';
 import { reminderTable } from '../database/reminderTable';
 import { countFreeSlots } from '../domain/entitlement';
 import { createId } from '../domain/ids';
+import { assertStorableAmount } from '../domain/money/amountParser';
 import { isRoundedByRescale } from '../domain/money/currencies';
 import {
   applianceInputSchema,
@@ -42,6 +43,7 @@ export function createApplianceService(context: ServiceContext) {
   /** Validates `input`, and gives its room the spelling that other appliances use. */
   async function normalizeInput(input: ApplianceInput, applianceId: string) {
     const fields = applianceInputSchema.parse(input);
+    assertStorableAmount(fields.priceMinor, fields.currency);
     const rooms = await applianceTable.listDistinctValues(database, 'room', applianceId);
     return { ...fields, room: fields.room && adoptKnownSpelling(fields.room, rooms) };
   }

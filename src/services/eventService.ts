@@ -5,6 +5,7 @@ import { partTable } from '../database/partTable';
 import { reminderTable } from '../database/reminderTable';
 import { getCompletionOffer, type CompletionOffer } from '../domain/completionOffer';
 import { createId } from '../domain/ids';
+import { assertStorableAmount } from '../domain/money/amountParser';
 import {
   serviceEventInputSchema,
   type ServiceEvent,
@@ -38,6 +39,8 @@ export function createEventService(context: ServiceContext) {
   }
 
   async function commitEvent(event: ServiceEvent, command: SqlCommand, drafts: AttachmentDraft[]) {
+    const { currency } = await applianceTable.getById(database, event.applianceId);
+    assertStorableAmount(event.costMinor, currency);
     const completionOffer = await findCompletionOffer(event);
     const owner = { applianceId: event.applianceId, eventId: event.id };
     await commitWithDrafts(context, { drafts, owner, commands: [command] });
@@ -74,7 +77,6 @@ export function createEventService(context: ServiceContext) {
       drafts: AttachmentDraft[],
     ): Promise<SavedEvent> {
       return runWithWriteLock(async () => {
-        await applianceTable.getById(database, applianceId);
         const event = { id: createId(), applianceId, ...serviceEventInputSchema.parse(input) };
         return commitEvent(event, eventTable.buildInsert([event]), drafts);
       });

@@ -77,6 +77,12 @@ describe('saving', () => {
     );
   });
 
+  test('a price above the limit is rejected', async () => {
+    const { addAppliance } = await createApplianceFixture();
+
+    await expect(addAppliance({ priceMinor: 1_000_000_001 })).rejects.toThrow('exceeds the limit');
+  });
+
   test('an emoji counts as one character of the name', async () => {
     const { addAppliance } = await createApplianceFixture();
     const name = '🧊'.repeat(80);

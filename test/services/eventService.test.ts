@@ -58,3 +58,12 @@ test('only active upkeep reminders and the linked one can be linked', async () =
 
   expect(editorData.linkableReminders.map(({ title }) => title)).toEqual(['Active', 'Linked']);
 });
+
+test('a cost above the limit of the appliance’s currency is rejected', async () => {
+  const { eventService, createAppliance } = await createTestServices();
+  const { id } = await createAppliance({ currency: 'JPY' });
+
+  const save = eventService.createEvent(id, buildEvent({ costMinor: 10_000_001 }), []);
+
+  await expect(save).rejects.toThrow('exceeds the limit');
+});

@@ -54,6 +54,13 @@ export function isAmountInRange(amountMinor: number, currency: string): boolean 
   return amountMinor <= MAX_AMOUNT * getMinorUnitScale(currency);
 }
 
+/** Guards a write, because a backup with an amount above the limit could not be restored. */
+export function assertStorableAmount(amountMinor: number | null, currency: string): void {
+  if (amountMinor !== null && !isAmountInRange(amountMinor, currency)) {
+    throw new RangeError(`amountMinor ${amountMinor} exceeds the limit for currency ${currency}`);
+  }
+}
+
 function parseNumber(numberText: string, currency: string): AmountResult {
   const digitCount = getFractionDigitCount(currency);
   const [integerText, fractionDigits] = splitNumber(numberText, digitCount);

@@ -20,10 +20,7 @@ function createTextSchema(maxLength: number, requiredMessage?: string) {
       .string(requiredMessage)
       // SQLite text ends at the first NUL character when it is read back.
       .overwrite(text => text.replaceAll('\0', '').trim())
-      .refine(
-        text => text.length <= maxLength || [...text].length <= maxLength,
-        `Use ${maxLength.toLocaleString()} characters or fewer`,
-      )
+      .max(maxLength, `Use ${maxLength.toLocaleString()} characters or fewer`)
   );
 }
 
@@ -33,7 +30,5 @@ export function createRequiredTextSchema(maxLength: number, requiredMessage: str
 
 /** Blank or missing text yields `null`. */
 export function createOptionalTextSchema(maxLength: number) {
-  return createTextSchema(maxLength)
-    .nullish()
-    .transform(text => text || null);
+  return makeOptional(createTextSchema(maxLength)).overwrite(text => text || null);
 }

@@ -34,7 +34,9 @@ export function createSqliteAdapter(logger: Logger): Sqlite {
     function runStatement<Result>(execute: () => Promise<Result>): Promise<Result> {
       return mutex.runExclusive(() => {
         if (connection !== activeConnection) {
-          throw new Error(`This connection to ${DATABASE_NAME} was closed or replaced`);
+          throw new Error(
+            `This connection to ${DATABASE_NAME} is not open: it was closed or replaced`,
+          );
         }
         return execute();
       });
