@@ -138,3 +138,13 @@ textarea:focus {
   width: 100%;
   margin-bottom: 10px;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. The web navigators set `display: none`, so a list
+ * would measure its rows as empty, render all of them and lose its scroll position.
+ */
+#root [aria-hidden='true'][style*='display: none'],
+#root [hidden] {
+  display: flex !important;
+  visibility: hidden;
+}
