@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useMemo, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE } from '../../components/buttons/FloatingAddButton';
 import { CardGroupRow } from '../../components/Card';
@@ -50,8 +50,8 @@ export function GroupedReminderList({ entries, showsAppliance, footer }: Grouped
   const rows = useMemo(() => buildRows(entries, now), [entries, now]);
   const hasActiveReminder = entries.some(({ reminder }) => reminder.state === 'active');
 
-  function renderRow({ item: { entry, section, isFirst, isLast } }: ListRenderItemInfo<Row>) {
-    return (
+  const renderRow = useCallback(
+    ({ item: { entry, section, isFirst, isLast } }: ListRenderItemInfo<Row>) => (
       <View
         style={[layoutStyles.contentColumn, isFirst && styles.firstRow, isLast && styles.lastRow]}
       >
@@ -65,8 +65,9 @@ export function GroupedReminderList({ entries, showsAppliance, footer }: Grouped
           />
         </CardGroupRow>
       </View>
-    );
-  }
+    ),
+    [navigation, showsAppliance, completeReminder],
+  );
 
   return (
     <FlashList

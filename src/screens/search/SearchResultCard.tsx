@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRecyclingState } from '@shopify/flash-list';
+import { memo } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { ApplianceAvatar } from '../../components/ApplianceAvatar';
 import { ActionButton } from '../../components/buttons/ActionButton';
@@ -31,33 +32,46 @@ function getMatchDestination({ field, recordId }: SearchEntry) {
   }
 }
 
-export function SearchResultCard({ result: { appliance, matches }, query }: SearchResultCardProps) {
+function useOpenAppliance(applianceId: string) {
   const navigation = useNavigation();
+
+  return (match?: SearchEntry) => {
+    Keyboard.dismiss();
+    navigation.navigate('ApplianceDetail', {
+      applianceId,
+      ...(match && getMatchDestination(match)),
+    });
+  };
+}
+
+/** Memoized, because most keystrokes change a card's matches but not its appliance. */
+const ApplianceRow = memo(({ appliance }: { appliance: ApplianceWithPhoto }) => {
+  const openAppliance = useOpenAppliance(appliance.id);
+
+  return (
+    <ListRow
+      leading={<ApplianceAvatar appliance={appliance} size={40} isRound />}
+      title={appliance.name}
+      titleVariant="cardTitle"
+      subtitle={appliance.room ?? undefined}
+      trailing={null}
+      onPress={openAppliance}
+    />
+  );
+});
+
+export function SearchResultCard({ result: { appliance, matches }, query }: SearchResultCardProps) {
+  const openAppliance = useOpenAppliance(appliance.id);
   const [visibleCount, setVisibleCount] = useRecyclingState(INITIAL_MATCH_COUNT, [
     appliance.id,
     query,
   ]);
   const hiddenCount = matches.length - visibleCount;
 
-  function openAppliance(match?: SearchEntry) {
-    Keyboard.dismiss();
-    navigation.navigate('ApplianceDetail', {
-      applianceId: appliance.id,
-      ...(match && getMatchDestination(match)),
-    });
-  }
-
   return (
     <View style={[layoutStyles.contentColumn, styles.item]}>
       <CardGroup>
-        <ListRow
-          leading={<ApplianceAvatar appliance={appliance} size={40} isRound />}
-          title={appliance.name}
-          titleVariant="cardTitle"
-          subtitle={appliance.room ?? undefined}
-          trailing={null}
-          onPress={openAppliance}
-        />
+        <ApplianceRow appliance={appliance} />
         {matches.slice(0, visibleCount).map((match, index) => (
           // Keys by index let a recycled card reuse its rows.
           <SearchMatchRow
