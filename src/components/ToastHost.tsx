@@ -27,7 +27,7 @@ function ToastCard({ type, text1, props: { action }, hide }: ToastCardProps) {
   }
 
   return (
-    <View style={[layoutStyles.contentColumn, styles.column]}>
+    <View style={[layoutStyles.contentColumn, action ? styles.interactive : styles.passive]}>
       <View style={styles.card}>
         <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="background" />
         <AppText color="background" style={styles.message}>
@@ -67,7 +67,8 @@ export function ToastHost() {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  column: { pointerEvents: 'box-none' },
+  interactive: { pointerEvents: 'box-none' },
+  passive: { pointerEvents: 'none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -14,13 +14,13 @@ interface FileDescription {
   /** The original file name, or `null` when the source has none. */
   name: string | null;
   mimeType: AttachmentMimeType;
-  /** A file of a service event is usually its bill, not the appliance's picture. */
-  isForEvent: boolean;
+  /** An image is probably a receipt, as for a service event or an appliance that has none yet. */
+  isReceiptExpected: boolean;
 }
 
 /** Returns the name and kind that the form shows for a picked file, until the user changes them. */
 export function suggestAttachmentInput(
-  { name, mimeType, isForEvent }: FileDescription,
+  { name, mimeType, isReceiptExpected }: FileDescription,
   today: CalendarDate,
 ): AttachmentInput {
   const isImage = isImageType(mimeType);
@@ -30,6 +30,6 @@ export function suggestAttachmentInput(
 
   return {
     displayName: [...displayName].slice(0, MAX_FILE_NAME_LENGTH).join(''),
-    kind: namedKind ?? (isImage && !isForEvent ? 'photo' : 'receipt'),
+    kind: namedKind ?? (isImage && !isReceiptExpected ? 'photo' : 'receipt'),
   };
 }

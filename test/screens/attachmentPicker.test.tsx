@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { MAX_ATTACHMENT_BYTES } from '../../src/constants/limits';
 import { PermissionDeniedError } from '../../src/domain/errors';
-import { renderWithAppliances } from '../helpers/applianceActions';
+import { openAppliance, renderWithAppliances } from '../helpers/applianceActions';
 import { chooseDocument, openFridgeTab } from '../helpers/attachmentActions';
 import { JPEG_BYTES } from '../helpers/fileBytes';
 import { answerConfirmation, pressButton, pressByRole, typeInto } from '../helpers/screenActions';
@@ -108,4 +108,24 @@ test('discarding a picked file deletes its copy', async () => {
   await answerConfirmation(adapters, 'Discard');
 
   expect(adapters.disk.listFiles('/cache')).toEqual([]);
+});
+
+test('an appliance’s first photo defaults to the kind Receipt', async () => {
+  const { adapters } = await openPicker();
+  adapters.filePicker.queueFile(null, JPEG_BYTES);
+
+  await pressButton('Take photo');
+
+  expect(screen.getByRole('radio', { name: 'Receipt' })).toBeChecked();
+});
+
+test('Info offers to add the receipt until the appliance has a file', async () => {
+  const { adapters } = await renderWithAppliances([{ name: 'Fridge' }]);
+  await openAppliance('Fridge');
+  await pressButton(/^Add the receipt/);
+
+  await chooseDocument(adapters, 'scan0001.pdf');
+  await pressButton('Attach');
+
+  expect(screen.queryByText('Add the receipt')).toBeNull();
 });

@@ -210,3 +210,12 @@ test('a cancelled Delete all data keeps the records', async () => {
 
   expect((await readHousehold()).appliances).toHaveLength(1);
 });
+
+test('a restore above the free limit leads to the Unlock sheet', async () => {
+  await openRestoreConfirmation();
+  await pressButton('Replace and restore');
+
+  await pressButton('Unlock or restore purchase');
+
+  expect(await screen.findByRole('button', { name: 'Restore purchase' })).toBeVisible();
+});

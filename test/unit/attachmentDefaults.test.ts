@@ -2,7 +2,7 @@ import { suggestAttachmentInput } from '../../src/domain/attachmentDefaults';
 import { attachmentInputSchema } from '../../src/domain/records/attachment';
 
 const TODAY = '2027-01-10';
-const PHOTO = { name: null, mimeType: 'image/jpeg', isForEvent: false } as const;
+const PHOTO = { name: null, mimeType: 'image/jpeg', isReceiptExpected: false } as const;
 
 test('an unnamed image is a photo named after today', () => {
   expect(suggestAttachmentInput(PHOTO, TODAY)).toEqual({
@@ -11,8 +11,8 @@ test('an unnamed image is a photo named after today', () => {
   });
 });
 
-test('an image of an event is a receipt', () => {
-  expect(suggestAttachmentInput({ ...PHOTO, isForEvent: true }, TODAY).kind).toBe('receipt');
+test('an image is a receipt when one is expected', () => {
+  expect(suggestAttachmentInput({ ...PHOTO, isReceiptExpected: true }, TODAY).kind).toBe('receipt');
 });
 
 test.each([
@@ -20,7 +20,7 @@ test.each([
   ['extended-warranty.pdf', 'warranty'],
   ['scan0001.pdf', 'receipt'],
 ])('the document %s has the kind %s', (name, expectedKind) => {
-  const file = { name, mimeType: 'application/pdf', isForEvent: false } as const;
+  const file = { name, mimeType: 'application/pdf', isReceiptExpected: false } as const;
 
   expect(suggestAttachmentInput(file, TODAY).kind).toBe(expectedKind);
 });

@@ -12,7 +12,7 @@ import { SourceChoices } from './SourceChoices';
 import { useAttachmentEditor } from './useAttachmentEditor';
 
 interface AttachmentPickerSheetProps {
-  isForEvent?: boolean;
+  isReceiptExpected: boolean;
   /** Takes over the draft's file. If it rejects, the sheet stays open and shows the failure. */
   onAdd(draft: AttachmentDraft): Promise<void> | void;
   onClose(): void;
@@ -20,7 +20,7 @@ interface AttachmentPickerSheetProps {
 
 /** Asks for a source, then for the picked file's kind and name. Mount it once per file. */
 export function AttachmentPickerSheet(props: AttachmentPickerSheetProps) {
-  const { isForEvent = false, onAdd, onClose } = props;
+  const { isReceiptExpected, onAdd, onClose } = props;
   const { attachmentService } = useServices();
   const today = useToday();
   const [file, setFile] = useState<ValidatedFile | null>(null);
@@ -36,7 +36,7 @@ export function AttachmentPickerSheet(props: AttachmentPickerSheetProps) {
     async (source: AttachmentSource) => {
       const pickedFile = await attachmentService.pickFile(source);
       if (pickedFile !== null) {
-        editor.form.reset(suggestAttachmentInput({ ...pickedFile, isForEvent }, today));
+        editor.form.reset(suggestAttachmentInput({ ...pickedFile, isReceiptExpected }, today));
         setFile(pickedFile);
       }
     },

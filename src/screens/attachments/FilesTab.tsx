@@ -4,23 +4,16 @@ import { BottomActionBar } from '../../components/layout/BottomActionBar';
 import { QueryContent } from '../../components/QueryContent';
 import { StateMessage } from '../../components/StateMessage';
 import { useServices } from '../../hooks/appContext';
-import { showConfirmationToast } from '../../hooks/toasts';
 import { useDetailAppliance } from '../../hooks/useDetailAppliance';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
-import type { AttachmentDraft } from '../../services/attachmentDrafts';
+import { AddApplianceFileSheet } from './AddApplianceFileSheet';
 import { AttachmentList } from './AttachmentList';
-import { AttachmentPickerSheet } from './AttachmentPickerSheet';
 
 export function FilesTab() {
   const applianceId = useDetailAppliance().id;
   const { attachmentService } = useServices();
   const query = useServiceQuery(attachmentService.listAttachments, applianceId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  async function addAttachment(draft: AttachmentDraft) {
-    await attachmentService.addAttachment(applianceId, draft);
-    showConfirmationToast('File added');
-  }
 
   const addButton = (
     <ActionButton label="Add file" icon="add" onPress={() => setIsPickerOpen(true)} />
@@ -47,7 +40,10 @@ export function FilesTab() {
         }
       </QueryContent>
       {isPickerOpen && (
-        <AttachmentPickerSheet onAdd={addAttachment} onClose={() => setIsPickerOpen(false)} />
+        <AddApplianceFileSheet
+          isReceiptExpected={!query.data?.some(({ kind }) => kind === 'receipt')}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </>
   );

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Notice } from '../../components/Notice';
 import { FREE_APPLIANCE_LIMIT } from '../../constants/limits';
 import { useAppStore, useServices } from '../../hooks/appContext';
 import { useAction } from '../../hooks/useAction';
+import type { RootNavigation } from '../../navigation/routes';
 import type { PendingRestore } from '../../services/backup/restoreService';
 import { BackupCounts } from './BackupCounts';
 import { BackupFlow } from './BackupFlow';
@@ -18,6 +20,7 @@ interface RestoreFlowProps {
 
 export function RestoreFlow({ restore, onCancel, onDone }: RestoreFlowProps) {
   const { manifest } = restore;
+  const navigation = useNavigation<RootNavigation>();
   const { restoreService } = useServices();
   const isUnlocked = useAppStore(state => state.isUnlocked);
   const [step, setStep] = useState<'confirmation' | 'backup' | 'completion'>('confirmation');
@@ -72,7 +75,11 @@ export function RestoreFlow({ restore, onCancel, onDone }: RestoreFlowProps) {
           {!isUnlocked && manifest.applianceCount > FREE_APPLIANCE_LIMIT && (
             <Notice
               tone="primary"
-              message="Every appliance is kept. To add more, unlock Nameplate or restore your purchase in Settings."
+              message="Every appliance is kept. Adding more needs the one-time unlock."
+              action={{
+                label: 'Unlock or restore purchase',
+                onPress: () => navigation.replace('Unlock'),
+              }}
             />
           )}
         </CompletionSheet>

@@ -77,7 +77,11 @@ export function EventFiles({ eventId, drafts, onAdd, onRemove }: EventFilesProps
         />
       </View>
       {isPickerOpen && (
-        <AttachmentPickerSheet isForEvent onAdd={onAdd} onClose={() => setIsPickerOpen(false)} />
+        <AttachmentPickerSheet
+          isReceiptExpected
+          onAdd={onAdd}
+          onClose={() => setIsPickerOpen(false)}
+        />
       )}
     </Section>
   );

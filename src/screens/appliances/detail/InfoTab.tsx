@@ -5,6 +5,7 @@ import { Card } from '../../../components/Card';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { useDetailAppliance } from '../../../hooks/useDetailAppliance';
 import type { DetailTabProps } from '../../../navigation/routes';
+import { ReceiptPrompt } from '../../attachments/ReceiptPrompt';
 import { ReminderInfoCards } from '../../reminders/ReminderInfoCards';
 import { IdentifierCard } from './IdentifierCard';
 import { PurchaseCard } from './PurchaseCard';
@@ -30,6 +31,7 @@ export function InfoTab({ route }: DetailTabProps<'Info'>) {
         isRetailerMatched={isRetailerMatched}
         onLayout={isRetailerMatched ? scrollToCard : undefined}
       />
+      <ReceiptPrompt />
       {appliance.notes !== null && (
         <Card>
           <AppText variant="cardTitle" role="heading">

@@ -23,7 +23,7 @@ export function PurchaseCard({ appliance, isRetailerMatched, onLayout }: Purchas
     return (
       <CardGroup>
         <ListRow
-          icon="receipt-outline"
+          icon="pricetag-outline"
           title={appliance.warrantyExpiry ? 'Add purchase details' : 'Add purchase and warranty'}
           titleVariant="emphasis"
           subtitle="What you need for a claim or a sale"
