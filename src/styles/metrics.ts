@@ -17,3 +17,6 @@ export const MAX_CONTENT_WIDTH = 640;
 
 /** Caps text scaling in bars that do not scroll, so that they leave room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** How far beyond the screen a list of complex rows is drawn. Each extra row delays its paint. */
+export const SHORT_DRAW_DISTANCE = 100;

@@ -10,7 +10,7 @@ import { getReminderGroup } from '../../domain/reminders';
 import { useAppStore } from '../../hooks/appContext';
 import type { ReminderEntry } from '../../services/reminderService';
 import { layoutStyles } from '../../styles/layoutStyles';
-import { GAP } from '../../styles/metrics';
+import { GAP, SHORT_DRAW_DISTANCE } from '../../styles/metrics';
 import { NotificationPermissionNotice } from './NotificationPermissionNotice';
 import { ReminderRow } from './ReminderRow';
 import { useCompleteReminder } from './useCompleteReminder';
@@ -72,6 +72,7 @@ export function GroupedReminderList({ entries, showsAppliance, footer }: Grouped
   return (
     <FlashList
       data={rows}
+      drawDistance={SHORT_DRAW_DISTANCE}
       keyExtractor={row => row.entry.reminder.id}
       renderItem={renderRow}
       maintainVisibleContentPosition={{ disabled: true }}

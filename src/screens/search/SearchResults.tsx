@@ -13,10 +13,8 @@ import {
 import { formatCount } from '../../domain/textFormat';
 import type { ApplianceWithPhoto } from '../../services/applianceService';
 import { layoutStyles } from '../../styles/layoutStyles';
+import { SHORT_DRAW_DISTANCE } from '../../styles/metrics';
 import { SearchResultCard } from './SearchResultCard';
-
-/** Each keystroke renders every drawn card again, so few are drawn beyond the screen. */
-const DRAW_DISTANCE = 80;
 
 interface SearchResultsProps {
   documents: SearchDocument<ApplianceWithPhoto>[];
@@ -49,7 +47,7 @@ export function SearchResults({ documents, searchText }: SearchResultsProps) {
       data={results}
       keyExtractor={result => result.appliance.id}
       renderItem={({ item }) => <SearchResultCard result={item} query={query} />}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={SHORT_DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -9,6 +9,7 @@ import { useServices } from '../../hooks/appContext';
 import { useDetailAppliance } from '../../hooks/useDetailAppliance';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { DetailTabProps } from '../../navigation/routes';
+import { SHORT_DRAW_DISTANCE } from '../../styles/metrics';
 import { getMatchScrollProps } from '../search/matchScrollProps';
 import { CostSummaryCard } from './CostSummaryCard';
 import { TimelineRow } from './TimelineRow';
@@ -22,6 +23,7 @@ function TimelineList({ entries, matchedId }: TimelineListProps) {
   return (
     <FlashList
       data={entries}
+      drawDistance={SHORT_DRAW_DISTANCE}
       keyExtractor={entry => entry.event.id}
       {...getMatchScrollProps(entries.findIndex(entry => entry.event.id === matchedId))}
       ListHeaderComponent={<CostSummaryCard events={entries.map(entry => entry.event)} />}
