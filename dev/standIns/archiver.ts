@@ -41,7 +41,8 @@ export function createArchiver(disk: Disk): Archiver {
   }
 
   return {
-    listEntries: async archivePath => readZipDirectory(disk.readFile(archivePath)),
+    listEntries: async archivePath =>
+      readZipDirectory(disk.readFile(archivePath)).map(({ crc32, ...entry }) => entry),
 
     async createArchive(sourcePaths, archivePath, onProgress) {
       onProgress(0);

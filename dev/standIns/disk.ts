@@ -3,7 +3,7 @@ import { createEmitter } from './emitter';
 
 export const DOCUMENT_DIRECTORY = '/documents';
 export const CACHE_DIRECTORY = '/cache';
-export const DEFAULT_FREE_BYTES = 16 * 1024 ** 3;
+const DEFAULT_FREE_BYTES = 16 * 1024 ** 3;
 
 export function getParentPath(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));

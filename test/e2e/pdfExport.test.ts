@@ -1,17 +1,10 @@
-import { execFileSync } from 'node:child_process';
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { pressButton, pressTab } from '../../dev/browser/pageActions';
 import { buildAppliance, buildEvent } from '../../dev/datasets/records';
 import { ADVICE_DISCLAIMER } from '../../src/constants/messages';
 import { renderApplianceDocument } from '../../src/domain/export/pdf/applianceDocument';
 import { getPageFormat } from '../../src/domain/export/pdf/pageFormat';
+import { downloadFile, readPdfPages } from './downloads';
 import { openApp } from './openApp';
-
-function readPdfPages(pdfBytes) {
-  const scriptPath = path.join(__dirname, 'readPdfPages.mjs');
-  return JSON.parse(execFileSync('node', [scriptPath], { input: pdfBytes, encoding: 'utf8' }));
-}
 
 async function printAppliance({ fields = {}, events = [], region = 'US' }) {
   const html = renderApplianceDocument(
@@ -26,11 +19,7 @@ async function printAppliance({ fields = {}, events = [], region = 'US' }) {
 }
 
 async function downloadPdfPages(page) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, 'Share PDF'),
-  ]);
-  return readPdfPages(await readFile(await download.path()));
+  return readPdfPages((await downloadFile(page, 'Share PDF')).bytes);
 }
 
 test.each([

@@ -29,7 +29,7 @@ export function isKnownCurrency(code: string): boolean {
   return code in CURRENCY_NAMES;
 }
 
-export function getCurrencyName(code: string): string {
+function getCurrencyName(code: string): string {
   return CURRENCY_NAMES[code] ?? code;
 }
 

@@ -1,13 +1,6 @@
 import { foldIdentifier, foldProse } from '../textFolding';
 
-export const APPLIANCE_SEARCH_FIELDS = [
-  'name',
-  'brand',
-  'model',
-  'serial',
-  'room',
-  'retailer',
-] as const;
+const APPLIANCE_SEARCH_FIELDS = ['name', 'brand', 'model', 'serial', 'room', 'retailer'] as const;
 
 export type SearchField = (typeof APPLIANCE_SEARCH_FIELDS)[number] | 'partNumber' | 'eventNote';
 

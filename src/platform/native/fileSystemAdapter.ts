@@ -4,7 +4,7 @@ import { InvalidEncodingError } from '../../domain/errors';
 import type { FileSystem } from '../fileSystem';
 import { encodePath, toFileUri } from './fileUri';
 import { getFreeBytes, rethrowGenericWriteError } from './freeSpace';
-import { getErrorMessage, rethrowWriteError } from './nativeErrors';
+import { readNativeMessage, rethrowWriteError } from './nativeErrors';
 
 /** The messages of the `utf8` package, with which react-native-fs decodes text. */
 const DECODER_ERROR_PATTERN = /^(Invalid (byte index|continuation byte|UTF-8)|Lone surrogate)/;
@@ -77,7 +77,7 @@ export function createFileSystemAdapter(): FileSystem {
       try {
         return await RNFS.readFile(toStreamPath(path), 'utf8');
       } catch (error) {
-        const isDecoderError = DECODER_ERROR_PATTERN.test(getErrorMessage(error));
+        const isDecoderError = DECODER_ERROR_PATTERN.test(readNativeMessage(error));
         throw isDecoderError ? new InvalidEncodingError({ cause: error }) : error;
       }
     },

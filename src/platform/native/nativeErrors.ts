@@ -16,7 +16,7 @@ export function getErrorCode(error: unknown): string {
   return getErrorField(error, 'code');
 }
 
-export function getErrorMessage(error: unknown): string {
+export function readNativeMessage(error: unknown): string {
   return getErrorField(error, 'message');
 }
 
@@ -24,6 +24,6 @@ export function getErrorMessage(error: unknown): string {
 export function rethrowWriteError(error: unknown): never {
   const isStorageFull =
     STORAGE_FULL_CODES.includes(getErrorCode(error)) ||
-    STORAGE_FULL_MESSAGE_PATTERN.test(getErrorMessage(error));
+    STORAGE_FULL_MESSAGE_PATTERN.test(readNativeMessage(error));
   throw isStorageFull ? new StorageFullError({ cause: error }) : error;
 }

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { NitroSQLite, open, type NitroSQLiteConnection } from 'react-native-nitro-sqlite';
 import type { Logger } from '../logger';
 import type { Sqlite, SqliteConnection, SqlValue } from '../sqlite';
-import { getErrorMessage, rethrowWriteError } from './nativeErrors';
+import { readNativeMessage, rethrowWriteError } from './nativeErrors';
 
 const DATABASE_NAME = 'nameplate.db';
 /** Relative to the document directory. */
@@ -13,7 +13,7 @@ function closeOrphanedConnection(): void {
   try {
     NitroSQLite.native.close(DATABASE_NAME);
   } catch (error) {
-    if (!getErrorMessage(error).includes('is not open')) {
+    if (!readNativeMessage(error).includes('is not open')) {
       throw error;
     }
   }

@@ -2,7 +2,7 @@ import RNFS from 'react-native-fs';
 import type { FileSystem } from '../fileSystem';
 
 /** The directory where native libraries write: `tmp` on iOS, the cache directory on Android. */
-export function getTemporaryDirectory(): string {
+function getTemporaryDirectory(): string {
   return RNFS.TemporaryDirectoryPath.replace(/\/$/, '');
 }
 

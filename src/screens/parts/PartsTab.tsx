@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { ActionButton } from '../../components/buttons/ActionButton';
-import { BottomActionBar } from '../../components/layout/BottomActionBar';
-import { QueryContent } from '../../components/QueryContent';
-import { StateMessage } from '../../components/StateMessage';
+import { DetailTabContent } from '../../components/DetailTabContent';
 import { useServices } from '../../hooks/appContext';
 import { useDetailAppliance } from '../../hooks/useDetailAppliance';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import type { DetailTabProps } from '../../navigation/routes';
 import { PartList } from './PartList';
+
+const EMPTY_STATE = {
+  icon: 'funnel-outline',
+  title: 'No parts yet',
+  message: 'Save filter and part numbers here, so you have them when it’s time to order.',
+} as const;
 
 export function PartsTab({ route }: DetailTabProps<'Parts'>) {
   const navigation = useNavigation();
@@ -15,32 +18,15 @@ export function PartsTab({ route }: DetailTabProps<'Parts'>) {
   const { partService } = useServices();
   const query = useServiceQuery(partService.listParts, applianceId);
 
-  const addButton = (
-    <ActionButton
-      label="Add part"
-      icon="add"
-      onPress={() => navigation.navigate('PartEditor', { applianceId })}
-    />
-  );
-
   return (
-    <QueryContent query={query} subject="the parts">
-      {parts =>
-        parts.length === 0 ? (
-          <StateMessage
-            icon="funnel-outline"
-            title="No parts yet"
-            message="Save filter and part numbers here, so you have them when it’s time to order."
-          >
-            {addButton}
-          </StateMessage>
-        ) : (
-          <>
-            <PartList parts={parts} matchedId={route.params?.matchedId} />
-            <BottomActionBar>{addButton}</BottomActionBar>
-          </>
-        )
-      }
-    </QueryContent>
+    <DetailTabContent
+      query={query}
+      subject="the parts"
+      emptyState={EMPTY_STATE}
+      addLabel="Add part"
+      onAdd={() => navigation.navigate('PartEditor', { applianceId })}
+    >
+      {parts => <PartList parts={parts} matchedId={route.params?.matchedId} />}
+    </DetailTabContent>
   );
 }

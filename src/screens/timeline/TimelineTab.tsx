@@ -1,9 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { ActionButton } from '../../components/buttons/ActionButton';
-import { BottomActionBar } from '../../components/layout/BottomActionBar';
-import { QueryContent } from '../../components/QueryContent';
-import { StateMessage } from '../../components/StateMessage';
+import { DetailTabContent } from '../../components/DetailTabContent';
 import type { TimelineEntry } from '../../domain/timeline';
 import { useServices } from '../../hooks/appContext';
 import { useDetailAppliance } from '../../hooks/useDetailAppliance';
@@ -13,6 +10,12 @@ import { SHORT_DRAW_DISTANCE } from '../../styles/metrics';
 import { getMatchScrollProps } from '../search/matchScrollProps';
 import { CostSummaryCard } from './CostSummaryCard';
 import { TimelineRow } from './TimelineRow';
+
+const EMPTY_STATE = {
+  icon: 'construct-outline',
+  title: 'No service yet',
+  message: 'Log repairs and maintenance to see what was done, by whom and what it cost.',
+} as const;
 
 interface TimelineListProps {
   entries: TimelineEntry[];
@@ -44,32 +47,15 @@ export function TimelineTab({ route }: DetailTabProps<'Timeline'>) {
   const { eventService } = useServices();
   const query = useServiceQuery(eventService.loadTimeline, applianceId);
 
-  const addButton = (
-    <ActionButton
-      label="Log service"
-      icon="add"
-      onPress={() => navigation.navigate('EventEditor', { applianceId })}
-    />
-  );
-
   return (
-    <QueryContent query={query} subject="the timeline">
-      {entries =>
-        entries.length === 0 ? (
-          <StateMessage
-            icon="construct-outline"
-            title="No service yet"
-            message="Log repairs and maintenance to see what was done, by whom and what it cost."
-          >
-            {addButton}
-          </StateMessage>
-        ) : (
-          <>
-            <TimelineList entries={entries} matchedId={route.params?.matchedId} />
-            <BottomActionBar>{addButton}</BottomActionBar>
-          </>
-        )
-      }
-    </QueryContent>
+    <DetailTabContent
+      query={query}
+      subject="the timeline"
+      emptyState={EMPTY_STATE}
+      addLabel="Log service"
+      onAdd={() => navigation.navigate('EventEditor', { applianceId })}
+    >
+      {entries => <TimelineList entries={entries} matchedId={route.params?.matchedId} />}
+    </DetailTabContent>
   );
 }

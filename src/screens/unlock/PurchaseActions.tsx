@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { ActionButton } from '../../components/buttons/ActionButton';
 import { Notice } from '../../components/Notice';
 import { STORE_MESSAGES } from './storeMessages';
-import { usePurchase, type Purchase } from './usePurchase';
+import { usePurchase, type PurchaseState } from './usePurchase';
 
-function BuyButton({ purchase }: { purchase: Purchase }) {
+function BuyButton({ purchase }: { purchase: PurchaseState }) {
   const { price, isPriceLoading, reloadPrice, buyAction, restoreAction } = purchase;
 
   if (price === undefined) {

@@ -55,4 +55,4 @@ export function usePurchase() {
   return { price, isPriceLoading, reloadPrice, buyAction, restoreAction, status: getStatus() };
 }
 
-export type Purchase = ReturnType<typeof usePurchase>;
+export type PurchaseState = ReturnType<typeof usePurchase>;

@@ -57,6 +57,6 @@ export function createFormValues(sources: DefaultValueSources) {
   };
 }
 
-export type ApplianceFormValues = ReturnType<typeof createFormValues>;
+type ApplianceFormValues = ReturnType<typeof createFormValues>;
 export type ApplianceFormOutput = z.output<typeof applianceFormSchema>;
 export type ApplianceFormState = UseFormReturn<ApplianceFormValues, unknown, ApplianceFormOutput>;
