@@ -1,5 +1,6 @@
 import { getAttachmentFilesDirectory } from '../../src/services/storage/attachmentFiles';
-import type { TestServices } from './createTestServices';
+import type { TestOptions } from './createTestAdapters';
+import { createTestServices, type TestServices } from './createTestServices';
 import { JPEG_BYTES } from './fileBytes';
 
 export const ignoreProgress = () => {};
@@ -16,6 +17,12 @@ export async function seedHousehold(services: TestServices) {
     JPEG_BYTES,
   );
   return { applianceId, receipt, photo, reminder };
+}
+
+/** Resolves the services together with the records of `seedHousehold`. */
+export async function createSeededServices(options?: TestOptions) {
+  const services = await createTestServices(options);
+  return { ...services, ...(await seedHousehold(services)) };
 }
 
 /** Creates and saves a backup, and resolves the bytes that the user receives. */
@@ -74,19 +81,4 @@ export function writeOrphanFile({ adapters, getAttachmentPath }: TestServices): 
   const orphanPath = getAttachmentPath({ relPath: 'files/orphan.jpg' });
   adapters.disk.writeFileWithParents(orphanPath, JPEG_BYTES);
   return orphanPath;
-}
-
-/** Suspends the archiver's next call of `method` until the returned function is called. */
-export function suspendArchiver(
-  { adapters: { archiver } }: TestServices,
-  method: 'createArchive' | 'extractEntries',
-): () => void {
-  let resume = () => {};
-  const resumption = new Promise<void>(resolve => (resume = resolve));
-  const originalMethod = archiver[method];
-  jest.spyOn(archiver, method).mockImplementationOnce(async (...callArguments: unknown[]) => {
-    await resumption;
-    return Reflect.apply(originalMethod, archiver, callArguments);
-  });
-  return resume;
 }

@@ -12,6 +12,7 @@ import {
   pressField,
   typeInto,
 } from '../helpers/screenActions';
+import { suspendCommits } from '../helpers/suspension';
 
 async function openNewAppliance(fieldSets = [], options = {}) {
   const testServices = await renderWithAppliances(fieldSets, options);
@@ -33,19 +34,6 @@ async function chooseCurrency(code) {
 
 function emitInputEvent(label, eventName) {
   return flushUpdates(() => fireEvent(screen.getByLabelText(label), eventName));
-}
-
-/** Delays the commits of later connections until the returned function is called. */
-function suspendCommits(sqlite) {
-  let resumeCommits;
-  const resumed = new Promise(resolve => (resumeCommits = resolve));
-  const { openConnection } = sqlite;
-  jest.spyOn(sqlite, 'openConnection').mockImplementation(async () => {
-    const connection = await openConnection();
-    const executeBatch = commands => resumed.then(() => connection.executeBatch(commands));
-    return { ...connection, executeBatch };
-  });
-  return resumeCommits;
 }
 
 describe('saving', () => {
@@ -79,7 +67,7 @@ describe('saving', () => {
   test('Cancel during the save of an unchanged form returns to the detail', async () => {
     const testServices = await createTestServices();
     await testServices.createAppliance({ name: 'Fridge' });
-    const resumeCommits = suspendCommits(testServices.adapters.sqlite);
+    const resumeCommits = suspendCommits(testServices.adapters);
     await renderApp(testServices);
     await openAppliance('Fridge');
     await chooseMenuAction('Edit');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { listUnusedFiles, seedHousehold, suspendArchiver } from '../helpers/backupActions';
+import { createSeededServices, listUnusedFiles } from '../helpers/backupActions';
 import { SCHEMA_1_BACKUP } from '../helpers/backupArchives';
 import { chooseBackupFile, saveBackupFile } from '../helpers/backupScreenActions';
 import { createTestServices } from '../helpers/createTestServices';
@@ -10,14 +10,14 @@ import {
   openHomeTab,
   pressButton,
 } from '../helpers/screenActions';
+import { suspendNextCall } from '../helpers/suspension';
 
 async function openSettings(lastBackupAt: string | null = null) {
-  const services = await createTestServices();
-  const records = await seedHousehold(services);
+  const services = await createSeededServices();
   services.settingsService.updateSettings({ lastBackupAt });
   await renderApp(services);
   await openHomeTab('Settings');
-  return { ...services, ...records };
+  return services;
 }
 
 async function openRestoreConfirmation() {
@@ -59,7 +59,8 @@ describe('the Create backup row', () => {
 
 describe('creating a backup', () => {
   test('shows progress and cannot be closed', async () => {
-    const resumeArchiver = suspendArchiver(await openSettings(), 'createArchive');
+    const { adapters } = await openSettings();
+    const resumeArchiver = suspendNextCall(adapters.archiver, 'createArchive');
     await pressButton(/^Create backup/);
 
     await pressButton('Close');
@@ -110,6 +111,18 @@ describe('creating a backup', () => {
     expect(await screen.findByText('Backup saved')).toBeVisible();
   });
 
+  test('cannot be closed while the archive is being saved', async () => {
+    const { adapters } = await openSettings();
+    const resumeSave = suspendNextCall(adapters.shareSheet, 'saveFile');
+    await pressButton(/^Create backup/);
+    await pressButton('Save to Files');
+
+    await pressButton('Close');
+    await flushUpdates(resumeSave);
+
+    expect(screen.getByText('Backup saved')).toBeVisible();
+  });
+
   test('leaves no temporary file when it is dismissed', async () => {
     const services = await openSettings();
     await pressButton(/^Create backup/);
@@ -121,11 +134,16 @@ describe('creating a backup', () => {
 });
 
 describe('restoring', () => {
-  test('shows the manifest and what will be replaced', async () => {
+  test('shows the date and counts of the backup', async () => {
     await openRestoreConfirmation();
 
     expect(screen.getByText(/^Made Dec 2, 2026 at 6:12\sPM$/)).toBeVisible();
     expect(screen.getByLabelText('3 appliances')).toBeVisible();
+  });
+
+  test('shows what will be replaced', async () => {
+    await openRestoreConfirmation();
+
     expect(
       screen.getByText('The 1 appliance and 2 files now on this phone will be replaced.'),
     ).toBeVisible();
@@ -183,7 +201,8 @@ describe('restoring', () => {
   });
 
   test('shows progress and cannot be closed', async () => {
-    const resumeArchiver = suspendArchiver(await openRestoreConfirmation(), 'extractEntries');
+    const { adapters } = await openRestoreConfirmation();
+    const resumeArchiver = suspendNextCall(adapters.archiver, 'extractEntries');
     await pressButton('Replace and restore');
 
     await pressButton('Close');

@@ -146,6 +146,15 @@ test('a removed file is not saved', async () => {
   expect((await testServices.readHousehold()).attachments).toEqual([]);
 });
 
+test('removing a picked file deletes its temporary copy', async () => {
+  const testServices = await openEditor(await createFridgeServices());
+  await attachInvoice(testServices);
+
+  await pressButton('Remove Invoice.pdf');
+
+  expect(testServices.adapters.disk.listFiles('/cache')).toEqual([]);
+});
+
 test('an event is deleted after a confirmation', async () => {
   const testServices = await createFridgeServices();
   await testServices.createEvent({ applianceId, title: 'Coils cleaned' });

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { chooseMenuAction } from '../helpers/applianceActions';
 import { createTestServices } from '../helpers/createTestServices';
 import { renderApp } from '../helpers/renderApp';
 import { flushUpdates, openHomeTab, pressButton, pressByRole } from '../helpers/screenActions';
+import { suspendNextCall } from '../helpers/suspension';
 
 async function renderWithFridge(attachments = []) {
   const testServices = await createTestServices();
@@ -18,25 +20,12 @@ async function renderWithFridge(attachments = []) {
 
 async function openMenuItem(menuItem) {
   await pressButton(/^Fridge/);
-  await pressButton('More actions');
-  await pressButton(menuItem);
+  await chooseMenuAction(menuItem);
 }
 
 async function openSettingsRow(name) {
   await openHomeTab('Settings');
   await pressButton(name);
-}
-
-/** Holds the next print until the returned function is called. */
-function deferPrint({ pdfPrinter }) {
-  const { printToFile } = pdfPrinter;
-  let resumePrint;
-  const resumption = new Promise(resolve => (resumePrint = resolve));
-  jest.spyOn(pdfPrinter, 'printToFile').mockImplementation(async request => {
-    await resumption;
-    await printToFile(request);
-  });
-  return () => flushUpdates(resumePrint);
 }
 
 describe('Share summary', () => {
@@ -147,7 +136,7 @@ describe('Export PDF', () => {
 
   test('the button shows progress and is disabled while printing', async () => {
     const { adapters } = await renderWithFridge();
-    deferPrint(adapters);
+    suspendNextCall(adapters.pdfPrinter, 'printToFile');
     await openMenuItem('Export PDF');
 
     await pressButton('Share PDF');
@@ -157,12 +146,12 @@ describe('Export PDF', () => {
 
   test('closing the sheet while printing does not open the share sheet', async () => {
     const { adapters } = await renderWithFridge();
-    const resumePrint = deferPrint(adapters);
+    const resumePrint = suspendNextCall(adapters.pdfPrinter, 'printToFile');
     await openMenuItem('Export PDF');
     await pressButton('Share PDF');
 
     await pressButton('Close');
-    await resumePrint();
+    await flushUpdates(resumePrint);
 
     expect(adapters.pdfPrinter.requests).toHaveLength(1);
     expect(adapters.shareSheet.sharedFiles).toEqual([]);

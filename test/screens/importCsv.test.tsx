@@ -3,6 +3,7 @@ import { createTestServices } from '../helpers/createTestServices';
 import { readCsvFixture } from '../helpers/csvImport';
 import { renderApp } from '../helpers/renderApp';
 import { pressButton, pressByRole, typeInto } from '../helpers/screenActions';
+import { suspendCommits } from '../helpers/suspension';
 
 const THREE_ROWS_CSV = 'Name\nOven\nHob\nKettle';
 
@@ -118,7 +119,7 @@ test('a row equal to a stored appliance is marked and not counted', async () => 
   expect(screen.getByRole('button', { name: 'Import 2 appliances' })).toBeEnabled();
 });
 
-test('an unticked row is not imported', async () => {
+test('a deselected row is not imported', async () => {
   const { listAppliances } = await openPreview(THREE_ROWS_CSV, { isUnlocked: true });
 
   await pressByRole('checkbox', 'Hob');
@@ -136,6 +137,17 @@ test('a failed import keeps the preview for another try', async () => {
   await pressButton('Import 1 appliance');
 
   expect(await listAppliances()).toHaveLength(1);
+});
+
+test('Cancel is ignored during an import', async () => {
+  const testServices = await createTestServices();
+  suspendCommits(testServices.adapters);
+  await openPreview('Name\nOven', testServices);
+  await pressButton('Import 1 appliance');
+
+  await pressButton('Cancel');
+
+  expect(screen.getByRole('button', { name: 'Importing…' })).toBeOnTheScreen();
 });
 
 describe('while locked', () => {
@@ -156,6 +168,17 @@ describe('while locked', () => {
     await pressByRole('checkbox', 'Kettle');
 
     expect(screen.getByRole('checkbox', { name: 'Oven' })).toBeDisabled();
+  });
+
+  test('more stored appliances than the limit leave only "Unlock to import"', async () => {
+    const testServices = await createTestServices();
+    for (const name of ['Fridge', 'Washer', 'Dryer']) {
+      await testServices.createAppliance({ name });
+    }
+
+    await openPreview(THREE_ROWS_CSV, testServices);
+
+    expect(screen.getByRole('button', { name: 'Unlock to import' })).toBeEnabled();
   });
 
   test('unlocking returns to the same preview, with its answers and every row selected', async () => {

@@ -67,7 +67,7 @@ test('correcting the date of the event offers again', async () => {
   expect(await readDueDate(testServices)).toBe('2025-04-20');
 });
 
-test('correcting the date of an older event leaves the reminder alone', async () => {
+test('correcting the date of an older event does not change the reminder', async () => {
   const testServices = await saveLinkedEvent();
   await answerConfirmation(testServices.adapters, 'Mark reminder done');
 

@@ -36,7 +36,7 @@ test('a press before a cold start opens the appliance', async () => {
   expect(await screen.findByText('FRIDGE-1')).toBeOnTheScreen();
 });
 
-test('a press for a deleted appliance lands on the list', async () => {
+test('a press for a deleted appliance opens the list', async () => {
   const { adapters } = await renderWithAppliances(APPLIANCES);
   await openRemindersTab();
 

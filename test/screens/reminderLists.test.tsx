@@ -265,6 +265,16 @@ describe('suggested care', () => {
     expect(screen.getByRole('button', { name: /^Add: / })).toHaveAccessibleName('Add: Clean coils');
   });
 
+  test('the second tap of a double tap does not add the next suggestion', async () => {
+    const { readHousehold } = await renderWithReminders([]);
+    await openAppliance('Fridge');
+
+    await pressButton('Add: Replace water filter');
+    await pressButton('Add: Clean coils');
+
+    expect((await readHousehold()).reminders).toMatchObject([{ title: 'Replace water filter' }]);
+  });
+
   test('Info offers none when the appliance has a care reminder', async () => {
     await renderWithReminders([{}]);
 

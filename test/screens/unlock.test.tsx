@@ -98,6 +98,15 @@ test('a purchase that completed while the app was closed unlocks at launch', asy
   expect(await screen.findByText('1 appliance')).toBeVisible();
 });
 
+test('a purchase that completed while the app was suspended unlocks on return', async () => {
+  const { adapters } = await renderWithAppliances([{}]);
+  adapters.billing.state.isOwned = true;
+
+  await flushUpdates(() => adapters.device.emitForeground());
+
+  expect(screen.getByText('1 appliance')).toBeVisible();
+});
+
 test('a revocation keeps every appliance visible', async () => {
   const { adapters } = await renderWithAppliances([{}, {}, {}], { isUnlocked: true });
 

@@ -88,7 +88,7 @@ describe.each(Object.entries(OPERATIONS))('%s', (_name, runOperation) => {
   });
 
   test.each(['failAt', 'crashAt'] as const)(
-    'no unreferenced file survives the launch after %s any call',
+    'no unreferenced file remains after the launch that follows %s any call',
     async faultMethod => {
       for (const { services } of await runWithEachFault(faultMethod)) {
         const relaunchedServices = await services.relaunch();

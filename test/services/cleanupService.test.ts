@@ -6,12 +6,12 @@ import {
   pickArchive,
   readPortableState,
   seedHousehold,
-  suspendArchiver,
   writeOrphanFile,
 } from '../helpers/backupActions';
 import { SCHEMA_1_BACKUP } from '../helpers/backupArchives';
 import { createTestServices } from '../helpers/createTestServices';
 import { PDF_BYTES } from '../helpers/fileBytes';
+import { suspendNextCall } from '../helpers/suspension';
 
 /** A household, an orphan, a picker copy and a shared export. */
 async function createServicesWithUnusedFiles() {
@@ -79,7 +79,7 @@ describe('the launch sweep', () => {
   test('waits for a running restore', async () => {
     const services = await createTestServices();
     const restore = await pickArchive(services, SCHEMA_1_BACKUP);
-    const resumeArchiver = suspendArchiver(services, 'extractEntries');
+    const resumeArchiver = suspendNextCall(services.adapters.archiver, 'extractEntries');
 
     const restoration = services.restoreService.restoreBackup(restore, ignoreProgress);
     const sweep = services.cleanupService.sweepFiles();
@@ -91,7 +91,7 @@ describe('the launch sweep', () => {
 
   test('waits for a running backup', async () => {
     const services = await createServicesWithUnusedFiles();
-    const resumeArchiver = suspendArchiver(services, 'createArchive');
+    const resumeArchiver = suspendNextCall(services.adapters.archiver, 'createArchive');
 
     const creation = services.backupService.createBackup(ignoreProgress);
     const sweep = services.cleanupService.sweepFiles();

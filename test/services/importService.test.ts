@@ -1,5 +1,5 @@
 import { MAX_IMPORT_BYTES } from '../../src/constants/limits';
-import { FreeLimitError } from '../../src/domain/errors';
+import { FileTooLargeError, FreeLimitError } from '../../src/domain/errors';
 import { createTestServices } from '../helpers/createTestServices';
 import { previewCsv, readCsvFixture } from '../helpers/csvImport';
 
@@ -41,6 +41,23 @@ describe('pickCsvFile', () => {
     await expect(importService.pickCsvFile()).rejects.toMatchObject({
       userMessage: expect.stringContaining(expectedText),
     });
+  });
+
+  test('accepts a file of exactly 5 MB', async () => {
+    const { importService, adapters } = await createImportTest();
+    adapters.filePicker.queueFile('list.csv', 'Name,Notes\nOven,'.padEnd(MAX_IMPORT_BYTES, 'x'));
+
+    expect(await importService.pickCsvFile()).toMatchObject({ name: 'list.csv' });
+  });
+
+  test('rejects a file over 5 MB whose size the provider did not declare', async () => {
+    const { importService, adapters } = await createImportTest();
+    const { filePicker } = adapters;
+    filePicker.queueFile('list.csv', new Uint8Array(MAX_IMPORT_BYTES + 1));
+    const file = await filePicker.pickDocument({ contentType: 'any' });
+    jest.spyOn(filePicker, 'pickDocument').mockResolvedValue(file);
+
+    await expect(importService.pickCsvFile()).rejects.toThrow(FileTooLargeError);
   });
 
   test.each([

@@ -63,6 +63,14 @@ describe('completeReminder', () => {
     },
   );
 
+  test.each(['off', 'done'])('a reminder with state %s is not completed', async state => {
+    const { reminderService, reminder, readHousehold } = await setUpReminder({ state });
+
+    await reminderService.completeReminder(reminder.id);
+
+    expect(await readHousehold()).toMatchObject({ reminders: [reminder], events: [] });
+  });
+
   test('concurrent calls log one event', async () => {
     const { reminderService, reminder, readHousehold } = await setUpReminder();
 

@@ -12,7 +12,7 @@ test.each([
   expect(settingsService.getSettings().currency).toBe(expected);
 });
 
-test('a changed setting survives a relaunch', async () => {
+test('a changed setting persists across a relaunch', async () => {
   const testServices = await createTestServices();
   testServices.settingsService.updateSettings({ defaultReminderTime: '18:30' });
 

@@ -22,6 +22,12 @@ test('an expiry in 30 days, saved at 14:00, is scheduled for the expiry day', as
   expect(listFireTimes(adapters)).toEqual(['2027-02-09T09:00']);
 });
 
+test('an expiry today, saved before the default time, is scheduled for today', async () => {
+  const { adapters } = await setUpWarranty('2027-01-10', { time: '08:00' });
+
+  expect(listFireTimes(adapters)).toEqual(['2027-01-10T09:00']);
+});
+
 test.each([
   ['before', '2027-02-11'],
   ['inside', '2027-01-20'],

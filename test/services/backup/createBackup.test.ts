@@ -4,23 +4,17 @@ import { FREE_SPACE_MARGIN_BYTES, MAX_BACKUP_DATA_BYTES } from '../../../src/con
 import { BackupTooLargeError } from '../../../src/domain/backup/backupErrors';
 import { StorageFullError } from '../../../src/domain/errors';
 import {
+  createSeededServices,
   exportBackup,
   ignoreProgress,
   listUnusedFiles,
   restoreArchive,
-  seedHousehold,
-  suspendArchiver,
   writeOrphanFile,
 } from '../../helpers/backupActions';
 import { readArchive } from '../../helpers/backupArchives';
-import type { TestOptions } from '../../helpers/createTestAdapters';
 import { createTestServices } from '../../helpers/createTestServices';
 import { JPEG_BYTES, PDF_BYTES } from '../../helpers/fileBytes';
-
-async function createSeededServices(options?: TestOptions) {
-  const services = await createTestServices(options);
-  return { ...services, ...(await seedHousehold(services)) };
-}
+import { suspendNextCall } from '../../helpers/suspension';
 
 describe('the archive', () => {
   test('is named after the local date', async () => {
@@ -66,7 +60,7 @@ describe('the archive', () => {
 
   test('is one snapshot although a delete is requested while it is written', async () => {
     const services = await createSeededServices();
-    const resumeArchiver = suspendArchiver(services, 'createArchive');
+    const resumeArchiver = suspendNextCall(services.adapters.archiver, 'createArchive');
 
     const archive = exportBackup(services);
     const deletion = services.applianceService.deleteAppliance(services.applianceId);

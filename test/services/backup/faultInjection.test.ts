@@ -1,9 +1,9 @@
 import {
+  createSeededServices,
   exportBackup,
   listUnusedFiles,
   readPortableState,
   restoreArchive,
-  seedHousehold,
   writeOrphanFile,
 } from '../../helpers/backupActions';
 import { SCHEMA_1_BACKUP } from '../../helpers/backupArchives';
@@ -11,22 +11,21 @@ import { createTestServices, type TestServices } from '../../helpers/createTestS
 
 type Operation = (services: TestServices) => Promise<unknown>;
 
-async function createSeededServices() {
-  const services = await createTestServices();
-  await seedHousehold(services);
+async function createServicesWithOrphan() {
+  const services = await createSeededServices();
   writeOrphanFile(services);
   return services;
 }
 
 /** Runs `operation` once for each of its file, archive and database calls, with that call failing. */
 async function runWithEachFault(operation: Operation, faultKind: 'failAt' | 'crashAt') {
-  const referenceServices = await createSeededServices();
+  const referenceServices = await createServicesWithOrphan();
   await operation(referenceServices);
   const calls = referenceServices.faults.listCalls();
 
   const runs = [];
   for (const [index, callName] of calls.entries()) {
-    const services = await createSeededServices();
+    const services = await createServicesWithOrphan();
     const oldState = await readPortableState(services);
     services.faults[faultKind](index + 1);
     const [{ status }] = await Promise.allSettled([operation(services)]);

@@ -195,7 +195,7 @@ test('a failure to apply the settings is not a failed restore', async () => {
   expect((await services.readHousehold()).appliances).toHaveLength(3);
 });
 
-test('a pending restore survives a backup of the current data', async () => {
+test('a pending restore remains valid after a backup of the current data', async () => {
   const services = await createTestServices();
   await seedHousehold(services);
   const restore = await pickArchive(services, SCHEMA_1_BACKUP);

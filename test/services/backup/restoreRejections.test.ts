@@ -6,10 +6,10 @@ import {
 } from '../../../src/constants/limits';
 import type { ArchiveEntry } from '../../../src/platform/archiver';
 import {
+  createSeededServices,
   listUnusedFiles,
   readPortableState,
   restoreArchive,
-  seedHousehold,
 } from '../../helpers/backupActions';
 import {
   changeData,
@@ -20,7 +20,7 @@ import {
   replaceEntries,
   SCHEMA_1_BACKUP,
 } from '../../helpers/backupArchives';
-import { createTestServices, type TestServices } from '../../helpers/createTestServices';
+import type { TestServices } from '../../helpers/createTestServices';
 import { PDF_BYTES } from '../../helpers/fileBytes';
 
 const { data } = readArchive(SCHEMA_1_BACKUP);
@@ -37,12 +37,6 @@ async function expectRejection(services: TestServices, bytes: Uint8Array, expect
 
   expect(await readPortableState(services)).toEqual(stateBefore);
   expect(await listUnusedFiles(services)).toEqual([]);
-}
-
-async function createSeededServices() {
-  const services = await createTestServices();
-  await seedHousehold(services);
-  return services;
 }
 
 function markEncrypted(bytes: Uint8Array): Uint8Array {
@@ -80,6 +74,7 @@ const REJECTED_ARCHIVES: Record<string, [Uint8Array, string]> = {
   'a parent segment': [replaceEntries({ 'files/../../escape': 'x' }), UNSAFE],
   'a parent segment with backslashes': [replaceEntries({ '..\\escape': 'x' }), UNSAFE],
   'an absolute path': [replaceEntries({ '/escape': 'x' }), UNSAFE],
+  'a drive letter': [replaceEntries({ 'C:/escape': 'x' }), UNSAFE],
   'two entries with one path': [
     replaceEntries({ [receiptPath.replace('/', '\\')]: 'x' }),
     'two files with the same name',
