@@ -23,6 +23,8 @@ interface ListRowProps {
   /** Replaces the chevron; `null` removes it. It must not be a control. */
   trailing?: ReactNode;
   onPress?(): void;
+  /** Tells a screen reader what a press does, when the title does not. */
+  hint?: string;
 }
 
 /** A row of a `CardGroup` or a sheet. */
@@ -53,6 +55,7 @@ export function ListRow(props: ListRowProps) {
   return onPress ? (
     <Touchable
       aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      accessibilityHint={props.hint}
       onPress={onPress}
       style={styles.row}
     >

@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     justifyContent: 'center',
     minHeight: TOUCH_TARGET_SIZE,
+    paddingVertical: GAP,
     marginTop: -8,
     marginBottom: -GAP,
   },

@@ -12,8 +12,8 @@ import { FLOATING_BUTTON_CLEARANCE } from './buttons/FloatingAddButton';
 import { Touchable } from './buttons/Touchable';
 import { Icon } from './Icon';
 
-/** Clears the tab bar and the floating button, so that a tap meant for it never lands on Undo. */
-const BOTTOM_CLEARANCE = TAB_BAR_HEIGHT + FLOATING_BUTTON_CLEARANCE;
+/** Clears the tab bar and a screen's bottom button. */
+const BOTTOM_CLEARANCE = 76;
 const INSTANT_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 type ToastCardProps = ToastConfigParams<{ action?: ToastAction }>;
@@ -67,7 +67,11 @@ export function ToastHost() {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  interactive: { pointerEvents: 'box-none' },
+  // It also clears the floating button, so that a tap meant for that never lands on Undo.
+  interactive: {
+    pointerEvents: 'box-none',
+    marginBottom: TAB_BAR_HEIGHT + FLOATING_BUTTON_CLEARANCE - BOTTOM_CLEARANCE,
+  },
   passive: { pointerEvents: 'none' },
   card: {
     flexDirection: 'row',

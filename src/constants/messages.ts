@@ -2,8 +2,6 @@
 export const SAVE_FAILED_MESSAGE = 'Couldn’t save. Your changes are still here, so try again.';
 export const DELETE_FAILED_MESSAGE = 'Couldn’t delete it. Nothing was changed, so try again.';
 
-export const SEARCH_PLACEHOLDER = 'Search model, serial, part…';
-
 export const INDEPENDENCE_DISCLAIMER =
   'Nameplate is independent. It is not connected with any manufacturer, retailer, repairer or warranty provider.';
 export const ADVICE_DISCLAIMER =

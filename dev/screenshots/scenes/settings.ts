@@ -23,6 +23,14 @@ const UNLOCK_ROW = /^Free version/;
 export const scenes: Scene[] = [
   createSettingsScene('settings-locked', []),
   createSettingsScene('settings-unlocked', [], { dataset: 'sample' }),
+  {
+    name: 'settings-delete-all',
+    parameters: { dataset: 'sample' },
+    async prepareScene({ page }) {
+      await pressTab(page, 'Settings');
+      await page.getByText('Delete all data').scrollIntoViewIfNeeded();
+    },
+  },
   createSettingsScene('settings-currency', [/^Currency, /]),
   createSettingsScene('settings-about', ['About']),
   createSettingsScene('settings-licences', ['About', 'Font licences']),

@@ -28,7 +28,7 @@ export function ActionButton(props: ActionButtonProps) {
   const { label, onPress, variant = 'primary', icon, isBusy = false, isDisabled = false } = props;
   const styles = useStyles();
   const colors = useColors();
-  const labelColor = LABEL_COLORS[variant];
+  const labelColor = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
 
   return (
     <Touchable
@@ -66,6 +66,6 @@ const useStyles = makeStyles(({ colors }) => ({
   text: { backgroundColor: 'transparent' },
   danger: { backgroundColor: colors.error },
   dangerText: { backgroundColor: 'transparent' },
-  disabled: { opacity: 0.45 },
+  disabled: { backgroundColor: colors.inputBackground },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -44,7 +44,7 @@ const useStyles = makeStyles(({ colors }) => ({
   target: {
     justifyContent: 'center',
     minHeight: TOUCH_TARGET_SIZE,
-    maxWidth: 250,
+    maxWidth: 288,
     paddingVertical: 4,
   },
   chip: {

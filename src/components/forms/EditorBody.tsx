@@ -10,7 +10,12 @@ import { BottomActionBar } from '../layout/BottomActionBar';
 import { Notice } from '../Notice';
 import { FormScrollView } from './FormScrollView';
 
-function SaveControls({ editor }: { editor: Editor }) {
+interface SaveControlsProps {
+  editor: Omit<Editor, 'finishEditing'>;
+  submitLabel?: string;
+}
+
+function SaveControls({ editor, submitLabel = 'Save' }: SaveControlsProps) {
   return (
     <>
       {editor.failureMessage ? <Notice tone="error" message={editor.failureMessage} /> : null}
@@ -19,24 +24,24 @@ function SaveControls({ editor }: { editor: Editor }) {
           Not saved yet. Check the marked fields.
         </AppText>
       )}
-      <ActionButton label="Save" isBusy={editor.isSaving} onPress={editor.submit} />
+      <ActionButton label={submitLabel} isBusy={editor.isSaving} onPress={editor.submit} />
     </>
   );
 }
 
-/** The scrolling fields of an editor inside a `ModalFrame`, with Save and its failure below. */
-export function EditorBody({ editor, children }: PropsWithChildren<{ editor: Editor }>) {
+/** The scrolling fields of a modal or sheet editor, with Save and its failure below. */
+export function EditorBody({ children, ...saveProps }: PropsWithChildren<SaveControlsProps>) {
   const isSaveFixed = !useIsKeyboardOverCompactHeight();
 
   return (
     <>
       <FormScrollView contentStyle={[layoutStyles.contentColumn, styles.content]}>
         {children}
-        {!isSaveFixed && <SaveControls editor={editor} />}
+        {!isSaveFixed && <SaveControls {...saveProps} />}
       </FormScrollView>
       {isSaveFixed && (
         <BottomActionBar>
-          <SaveControls editor={editor} />
+          <SaveControls {...saveProps} />
         </BottomActionBar>
       )}
     </>

@@ -65,7 +65,7 @@ interface CurrencySheetProps extends CurrencyListProps {
 
 export function CurrencySheet({ selectedCurrency, onSelect, ...sheetProps }: CurrencySheetProps) {
   return (
-    <ModalSheet {...sheetProps} title="Currency" hasOwnList>
+    <ModalSheet {...sheetProps} title="Currency" contentType="list">
       <CurrencyList selectedCurrency={selectedCurrency} onSelect={onSelect} />
     </ModalSheet>
   );

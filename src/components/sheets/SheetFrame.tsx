@@ -18,13 +18,13 @@ import { useDragToClose } from './useDragToClose';
 export interface SheetContentProps extends PropsWithChildren {
   title?: string;
   subtitle?: string;
-  /** The sheet takes the full height, and its children scroll themselves. */
-  hasOwnList?: boolean;
+  /** The sheet scrolls `static` content. A `form` scrolls itself, and a `list` also fills the height. */
+  contentType?: 'static' | 'form' | 'list';
 }
 
 /** A bottom sheet over a backdrop. Screens use it through `RouteSheet` or `ModalSheet`. */
 export function SheetFrame(props: SheetContentProps & { onClose(): void }) {
-  const { title, subtitle, hasOwnList = false, onClose, children } = props;
+  const { title, subtitle, contentType = 'static', onClose, children } = props;
   const styles = useStyles();
   const paddingBottom = useUncoveredBottomInset();
   const isHeaderHidden = useIsKeyboardOverCompactHeight();
@@ -45,7 +45,7 @@ export function SheetFrame(props: SheetContentProps & { onClose(): void }) {
         <Animated.View
           style={[
             styles.sheet,
-            hasOwnList && layoutStyles.fill,
+            contentType === 'list' && layoutStyles.fill,
             isHeaderHidden && styles.headerlessSheet,
             { paddingBottom, transform: [{ translateY }] },
           ]}
@@ -68,10 +68,10 @@ export function SheetFrame(props: SheetContentProps & { onClose(): void }) {
               </AppText>
             ) : null}
           </View>
-          {hasOwnList ? (
-            children
-          ) : (
+          {contentType === 'static' ? (
             <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
+          ) : (
+            children
           )}
         </Animated.View>
       </View>

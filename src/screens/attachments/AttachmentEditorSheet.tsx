@@ -29,7 +29,7 @@ export function AttachmentEditorSheet({ attachment, onClose }: AttachmentEditorS
   }
 
   return (
-    <ModalSheet isVisible title="Edit file" onClose={requestClose}>
+    <ModalSheet isVisible title="Edit file" contentType="form" onClose={requestClose}>
       <AttachmentForm editor={editor} submitLabel="Save" />
     </ModalSheet>
   );

@@ -56,7 +56,12 @@ export function AttachmentPickerSheet(props: AttachmentPickerSheetProps) {
   }
 
   return (
-    <ModalSheet isVisible title={file ? 'What is it?' : 'Add a file'} onClose={requestClose}>
+    <ModalSheet
+      isVisible
+      title={file ? 'What is it?' : 'Add a file'}
+      contentType={file ? 'form' : 'static'}
+      onClose={requestClose}
+    >
       {file === null ? (
         <SourceChoices
           isPicking={pickAction.isRunning}
@@ -64,7 +69,7 @@ export function AttachmentPickerSheet(props: AttachmentPickerSheetProps) {
           onSelect={pickAction.run}
         />
       ) : (
-        <>
+        <AttachmentForm editor={editor} submitLabel="Attach">
           <CardGroup>
             <FileRow
               name={file.name ?? 'New file'}
@@ -72,8 +77,7 @@ export function AttachmentPickerSheet(props: AttachmentPickerSheetProps) {
               file={file}
             />
           </CardGroup>
-          <AttachmentForm editor={editor} submitLabel="Attach" />
-        </>
+        </AttachmentForm>
       )}
     </ModalSheet>
   );

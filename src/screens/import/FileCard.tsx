@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { CardGroup } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import type { CsvTable } from '../../domain/import/csvTable';
@@ -29,9 +30,13 @@ export function FileCard({ fileName, table, fileChooser }: FileCardProps) {
             formatCount(rows.length, 'row'),
             headerKind === 'absent' ? 'no headings' : `headings in row ${header.rowNumber}`,
           ])}
-          value="Change"
+          hint="Chooses another file"
           trailing={
-            isPicking ? <ActivityIndicator color={colors.primary} aria-hidden /> : undefined
+            isPicking ? (
+              <ActivityIndicator color={colors.primary} aria-hidden />
+            ) : (
+              <Icon name="folder-open-outline" color="primary" />
+            )
           }
           onPress={pickFile}
         />

@@ -11,7 +11,7 @@ export function PartEditorSheet({ route }: RootScreenProps<'PartEditor'>) {
   const query = useInitialData(partService.loadEditedPart, partId);
 
   return (
-    <RouteSheet title={partId ? 'Edit part' : 'New part'}>
+    <RouteSheet title={partId ? 'Edit part' : 'New part'} contentType="form">
       <QueryContent query={query} subject="this part">
         {part => <PartForm applianceId={applianceId} part={part} />}
       </QueryContent>

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
 import { ActionButton } from '../../components/buttons/ActionButton';
+import { EditorBody } from '../../components/forms/EditorBody';
 import { SegmentedField } from '../../components/forms/SegmentedField';
 import { TextField } from '../../components/forms/TextField';
-import { Notice } from '../../components/Notice';
 import { PART_KIND_LABELS, partInputSchema, type Part } from '../../domain/records/part';
 import { useServices } from '../../hooks/appContext';
 import { showConfirmationToast } from '../../hooks/toasts';
@@ -44,7 +44,7 @@ export function PartForm({ applianceId, part }: { applianceId: string; part: Par
   });
 
   return (
-    <>
+    <EditorBody editor={editor}>
       <SegmentedField form={form} name="kind" label="Kind" options={KIND_OPTIONS} />
       <TextField
         form={form}
@@ -62,9 +62,7 @@ export function PartForm({ applianceId, part }: { applianceId: string; part: Par
         kind="multiline"
         placeholder="Where it sits, where to buy it…"
       />
-      {editor.failureMessage ? <Notice tone="error" message={editor.failureMessage} /> : null}
-      <ActionButton label="Save" isBusy={editor.isSaving} onPress={editor.submit} />
       {part && <DeletePartButton part={part} editor={editor} />}
-    </>
+    </EditorBody>
   );
 }

@@ -23,7 +23,7 @@ import { RowWithAction, type RowAction } from './RowWithAction';
 import { useIsUnscheduled } from './useNotificationStatus';
 
 const AVATAR_SIZE = 38;
-const UNSCHEDULED_LABEL = 'Unscheduled, will retry';
+const UNSCHEDULED_LABEL = 'Unscheduled for now';
 
 export const REMINDER_KIND_ICONS: Record<Reminder['kind'], IconName> = {
   filter: 'funnel-outline',

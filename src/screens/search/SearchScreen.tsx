@@ -5,7 +5,6 @@ import { KeyboardFrame } from '../../components/layout/KeyboardFrame';
 import { QueryContent } from '../../components/QueryContent';
 import { SearchInput } from '../../components/SearchInput';
 import { StateMessage } from '../../components/StateMessage';
-import { SEARCH_PLACEHOLDER } from '../../constants/messages';
 import { useServices } from '../../hooks/appContext';
 import { useServiceQuery } from '../../hooks/useServiceQuery';
 import { layoutStyles } from '../../styles/layoutStyles';
@@ -23,7 +22,7 @@ export function SearchScreen() {
         <View style={layoutStyles.fill}>
           <SearchInput
             label="Search appliances"
-            placeholder={SEARCH_PLACEHOLDER}
+            placeholder="Model, serial, part…"
             value={searchText}
             onChangeText={setSearchText}
             autoFocus

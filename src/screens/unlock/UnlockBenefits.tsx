@@ -4,6 +4,7 @@ import { AppText } from '../../components/AppText';
 import { CategoryIcon } from '../../components/CategoryIcon';
 import { Icon } from '../../components/Icon';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsCompactHeight } from '../../hooks/windowSpace';
 import { layoutStyles } from '../../styles/layoutStyles';
 import { CONTROL_RADIUS, GAP } from '../../styles/metrics';
 
@@ -22,12 +23,13 @@ const BENEFITS = [
 
 export function UnlockBenefits({ isUnlocked }: { isUnlocked: boolean }) {
   const styles = useStyles();
+  const isCompactHeight = useIsCompactHeight();
   const title = isUnlocked ? 'Nameplate is unlocked' : 'Room for the whole home';
   useAnnouncement(isUnlocked ? title : undefined);
 
   return (
     <>
-      <View style={styles.tiles}>
+      <View style={[styles.tiles, isCompactHeight && layoutStyles.hidden]}>
         {TILE_CATEGORIES.map(category =>
           category === 'refrigerator' ? (
             <View key={category} style={[styles.tile, styles.featuredTile]}>

@@ -3,7 +3,6 @@ import { makeStyles } from '@rneui/themed';
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Icon } from '../../../components/Icon';
-import { SEARCH_PLACEHOLDER } from '../../../constants/messages';
 import { layoutStyles } from '../../../styles/layoutStyles';
 import {
   CARD_PADDING,
@@ -31,7 +30,7 @@ export function SearchButton() {
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={layoutStyles.fill}
       >
-        {SEARCH_PLACEHOLDER}
+        Search model, serial, part…
       </AppText>
     </Touchable>
   );

@@ -66,7 +66,7 @@ export function ApplianceField({ form, appliances, isFixed }: ApplianceFieldProp
         title="Which appliance?"
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        hasOwnList
+        contentType="list"
       >
         <FlashList
           data={appliances}

@@ -45,12 +45,7 @@ export function StoredReminderActions({ form, editor, reminder }: StoredReminder
           onChange={isActive => field.onChange(isActive ? 'active' : inactiveState)}
         />
       </Card>
-      <ActionButton
-        label="Delete reminder"
-        icon="trash-outline"
-        variant="dangerText"
-        onPress={deleteAction.run}
-      />
+      <ActionButton label="Delete reminder" variant="dangerText" onPress={deleteAction.run} />
     </>
   );
 }
