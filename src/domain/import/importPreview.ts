@@ -31,6 +31,8 @@ const SKIPPED_ROW_CAUSES: Record<SkippedRowKind, string> = {
   otherTable: 'It’s part of a second table with other headings. Save that table as its own file.',
   misaligned:
     'It has more cells than there are headings. Put quotation marks around text that has a comma or semicolon.',
+  splitPrice:
+    'Its price seems split across two columns by a comma. Write the price with a dot or in quotation marks, or add a word to the note.',
   roomHeading: 'It has only the name of a room.',
 };
 

@@ -19,6 +19,11 @@ export function createMappedTable(table: CsvTable, options: ImportOptions) {
   const source = detectCsvSource(table.header.cells);
   const notesIndexes = mapping.flatMap((field, index) => (field === 'notes' ? index : []));
 
+  function readText(row: CsvRow, index: number, field: ImportField): string {
+    const cellText = index === -1 ? '' : row.cells[index];
+    return cellText ? decodeCell(cellText, field, source) : '';
+  }
+
   return {
     ...table,
     ...options,
@@ -31,13 +36,12 @@ export function createMappedTable(table: CsvTable, options: ImportOptions) {
 
     /** Joins several notes columns by line. A field without a column has empty text. */
     getText(row: CsvRow, field: ImportField): string {
-      const readText = (index: number) => {
-        const cellText = row.cells[index];
-        return cellText ? decodeCell(cellText, field, source) : '';
-      };
       return field === 'notes'
-        ? notesIndexes.map(readText).filter(Boolean).join('\n')
-        : readText(mapping.indexOf(field));
+        ? notesIndexes
+            .map(index => readText(row, index, field))
+            .filter(Boolean)
+            .join('\n')
+        : readText(row, mapping.indexOf(field), field);
     },
   };
 }

@@ -7,7 +7,8 @@ import type { MappedTable } from './mappedTable';
 /** Rows that cannot be an appliance. The preview counts them. */
 export type IgnoredRowKind = 'title' | 'header' | 'total' | 'location';
 /** Rows that can be an appliance but are not readable as one. Each is a problem. */
-export type SkippedRowKind = 'aboveHeader' | 'otherTable' | 'misaligned' | 'roomHeading';
+export type SkippedRowKind =
+  'aboveHeader' | 'otherTable' | 'misaligned' | 'splitPrice' | 'roomHeading';
 
 interface ClassifiedRow {
   row: CsvRow;
@@ -36,6 +37,16 @@ function isTotal(table: MappedTable, row: CsvRow): boolean {
   return TOTAL_LABEL_PATTERN.test(label)
     ? !hasOtherCell(/\p{L}/u)
     : GROUP_TOTAL_LABEL_PATTERN.test(label) && !hasOtherCell(/./);
+}
+
+/** An unquoted `12,50` or `1,849.00` spills into an empty notes column without adding a cell. */
+function hasSplitPrice(table: MappedTable, row: CsvRow): boolean {
+  return (
+    table.source === 'spreadsheet' &&
+    table.mapping[table.mapping.indexOf('price') + 1] === 'notes' &&
+    /^\D*\d+$/.test(table.getText(row, 'price')) &&
+    /^(\d{2}|\d{3}(\.\d{2})?)\s?\p{Sc}?$/u.test(table.getText(row, 'notes'))
+  );
 }
 
 /** Requires a heading in the first cell, because values such as `Shop` are known headings too. */
@@ -86,6 +97,9 @@ export function classifyRows(table: MappedTable): ClassifiedRow[] {
     const surplusCells = row.cells.slice(columnCount);
     if (surplusCells.some(Boolean) || (surplusCells.length > 0 && !hasTrailingDelimiters)) {
       return 'misaligned';
+    }
+    if (hasSplitPrice(table, row)) {
+      return 'splitPrice';
     }
     if (isRoomHeading(row)) {
       return 'roomHeading';

@@ -93,3 +93,13 @@ test('an unknown category is reported', () => {
     { columnName: 'Category' },
   ]);
 });
+
+test.each(['12,50', '$1,849.00'])(
+  'the unquoted price %s is reported, not split into a note',
+  price => {
+    expect(previewCsv(`Name,Price,Notes\nOven,${price}\nKettle,20,Gift`)).toMatchObject({
+      rows: [{ rowNumber: 3 }],
+      problems: [{ rowNumber: 2, cause: expect.stringMatching(/^Its price seems split/) }],
+    });
+  },
+);
