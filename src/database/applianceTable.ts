@@ -1,4 +1,5 @@
-import { applianceSchema, type Appliance } from '../domain/records/appliance';
+import type { ApplianceCsvRow } from '../domain/export/applianceCsv';
+import { applianceInputSchema, applianceSchema, type Appliance } from '../domain/records/appliance';
 import { defineTable, type SqlReader } from './table';
 
 export type ApplianceSummary = Pick<
@@ -39,6 +40,15 @@ export const applianceTable = {
       [id],
     );
     return appliance ?? null;
+  },
+
+  listCsvRows(reader: SqlReader): Promise<ApplianceCsvRow[]> {
+    return reader.queryRows(
+      `SELECT ${Object.keys(applianceInputSchema.shape).join(', ')},
+         (SELECT COUNT(*) FROM parts WHERE applianceId = appliances.id) AS partCount,
+         (SELECT COUNT(*) FROM events WHERE applianceId = appliances.id) AS eventCount
+       FROM appliances ORDER BY rowid`,
+    );
   },
 
   /** Lists the values of `column`, most frequent first, without the row that has `excludedId`. */

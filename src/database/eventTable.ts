@@ -27,12 +27,6 @@ export const eventTable = {
     return rows.map(row => row.technician);
   },
 
-  countByAppliance(reader: SqlReader): Promise<{ applianceId: string; rowCount: number }[]> {
-    return reader.queryRows(
-      'SELECT applianceId, COUNT(*) AS rowCount FROM events GROUP BY applianceId',
-    );
-  },
-
   /** Lists the events newest first. */
   listByReminder(reader: SqlReader, reminderId: string): Promise<ServiceEvent[]> {
     return reader.queryRows(

@@ -13,10 +13,4 @@ export const partTable = {
   listPartNumbers(reader: SqlReader): Promise<{ id: string; applianceId: string; text: string }[]> {
     return reader.queryRows('SELECT id, applianceId, partNumber AS text FROM parts');
   },
-
-  countByAppliance(reader: SqlReader): Promise<{ applianceId: string; rowCount: number }[]> {
-    return reader.queryRows(
-      'SELECT applianceId, COUNT(*) AS rowCount FROM parts GROUP BY applianceId',
-    );
-  },
 };

@@ -8,6 +8,8 @@ export const entitlementSchema = z.object({
   unlockedAt: timestampSchema.nullable(),
 });
 
+export type Entitlement = z.output<typeof entitlementSchema>;
+
 /** The number of appliances that can still be added. */
 export function countFreeSlots(applianceCount: number, isUnlocked: boolean): number {
   return isUnlocked ? Infinity : Math.max(0, FREE_APPLIANCE_LIMIT - applianceCount);

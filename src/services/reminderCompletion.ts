@@ -37,9 +37,9 @@ function hasSameSchedule(first: Reminder, second: Reminder): boolean {
 export function createReminderCompletion(context: ServiceContext) {
   const { database, runWithWriteLock } = context;
 
-  async function hasLinkedEvent({ id, applianceId }: Reminder, date: CalendarDate) {
-    const events = await eventTable.listByAppliance(database, applianceId);
-    return events.some(event => event.reminderId === id && event.date === date);
+  async function hasLinkedEvent({ id }: Reminder, date: CalendarDate) {
+    const events = await eventTable.listByReminder(database, id);
+    return events.some(event => event.date === date);
   }
 
   return {

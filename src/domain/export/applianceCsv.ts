@@ -1,10 +1,9 @@
 import Papa from 'papaparse';
 import { APPLIANCE_CATEGORY_LABELS } from '../categories';
 import { formatPlainAmount } from '../money/amountFormat';
-import type { Appliance } from '../records/appliance';
+import type { ApplianceInput } from '../records/appliance';
 
-interface ApplianceCsvRow {
-  appliance: Appliance;
+export interface ApplianceCsvRow extends ApplianceInput {
   partCount: number;
   eventCount: number;
 }
@@ -33,8 +32,8 @@ const HEADER = [
   'Event count',
 ];
 
-function buildCells({ appliance, partCount, eventCount }: ApplianceCsvRow) {
-  const { category, priceMinor, currency } = appliance;
+function buildCells(appliance: ApplianceCsvRow) {
+  const { category, priceMinor, currency, partCount, eventCount } = appliance;
   return [
     appliance.name,
     category && APPLIANCE_CATEGORY_LABELS[category],

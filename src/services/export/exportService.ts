@@ -25,8 +25,14 @@ interface AppliancePdfOptions {
   includesImages: boolean;
 }
 
-function indexRowCounts(rows: { applianceId: string; rowCount: number }[]) {
-  return new Map(rows.map(row => [row.applianceId, row.rowCount]));
+function requireAppliances<Row>(rows: Row[]): Row[] {
+  if (rows.length === 0) {
+    throw new AppError(
+      'Table appliances has no rows to export',
+      'Nothing to export yet. Add an appliance first.',
+    );
+  }
+  return rows;
 }
 
 /** Created files stay in the cache until the launch sweep, because a receiver reads them late. */
@@ -49,17 +55,6 @@ export function createExportService(context: ServiceContext) {
     const path = await createOutputPath(baseName, 'pdf');
     await pdfPrinter.printToFile({ html, page: pageFormat, outputPath: path });
     return { path, mimeType: 'application/pdf' };
-  }
-
-  async function getExportableAppliances() {
-    const appliances = await applianceTable.listAll(database);
-    if (appliances.length === 0) {
-      throw new AppError(
-        'Table appliances has no rows to export',
-        'Nothing to export yet. Add an appliance first.',
-      );
-    }
-    return appliances;
   }
 
   async function loadApplianceRecord(applianceId: string): Promise<ApplianceRecord> {
@@ -94,22 +89,18 @@ export function createExportService(context: ServiceContext) {
 
     async createInventoryPdf(options: { includesPrices: boolean }): Promise<SharedFile> {
       const settings = getPrintSettings();
-      const html = renderInventoryDocument(await getExportableAppliances(), {
-        ...settings,
-        ...options,
-      });
+      const html = renderInventoryDocument(
+        requireAppliances(await applianceTable.listAll(database)),
+        {
+          ...settings,
+          ...options,
+        },
+      );
       return printPdf(`Home inventory ${settings.today}`, html, settings);
     },
 
     async createCsv(): Promise<SharedFile> {
-      const appliances = await getExportableAppliances();
-      const partCounts = indexRowCounts(await partTable.countByAppliance(database));
-      const eventCounts = indexRowCounts(await eventTable.countByAppliance(database));
-      const rows = appliances.map(appliance => ({
-        appliance,
-        partCount: partCounts.get(appliance.id) ?? 0,
-        eventCount: eventCounts.get(appliance.id) ?? 0,
-      }));
+      const rows = requireAppliances(await applianceTable.listCsvRows(database));
       const path = await createOutputPath(`Appliances ${context.getLocalDateTime().date}`, 'csv');
       await fileSystem.writeTextFile(path, buildApplianceCsv(rows));
       return { path, mimeType: 'text/csv' };

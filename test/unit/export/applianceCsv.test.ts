@@ -4,7 +4,7 @@ import { buildAppliance } from '../../../dev/datasets/records';
 import { buildApplianceCsv } from '../../../src/domain/export/applianceCsv';
 
 function buildCsv(fields) {
-  return buildApplianceCsv([{ appliance: buildAppliance(fields), partCount: 2, eventCount: 0 }]);
+  return buildApplianceCsv([{ ...buildAppliance(fields), partCount: 2, eventCount: 0 }]);
 }
 
 function exportRow(fields) {

@@ -50,7 +50,7 @@ const inputArbitrary = fc
 test('importing an export yields the same appliance fields', () => {
   const property = fc.property(fc.array(inputArbitrary, { minLength: 1, maxLength: 4 }), inputs => {
     const text = buildApplianceCsv(
-      inputs.map(input => ({ appliance: buildAppliance(input), partCount: 1, eventCount: 2 })),
+      inputs.map(input => ({ ...buildAppliance(input), partCount: 1, eventCount: 2 })),
     );
 
     expect(previewCsv(text, { defaultCurrency: 'GBP' }).appliances).toEqual(inputs);
