@@ -38,6 +38,23 @@ export async function answerAlert(page: Page, buttonLabel: string): Promise<void
     .click();
 }
 
+/** Presses a button that shares or saves a file, which the preview downloads. */
+export async function startDownload(page: Page, buttonName: string | RegExp) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    pressButton(page, buttonName),
+  ]);
+  return download;
+}
+
+export async function openFileChooser(page: Page, buttonName: string | RegExp) {
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    pressButton(page, buttonName),
+  ]);
+  return fileChooser;
+}
+
 /** Presses the button that opens a picker, and answers the browser's file chooser. */
 export async function pickFile(
   page: Page,
@@ -45,10 +62,7 @@ export async function pickFile(
   name: string,
   bytes: Uint8Array,
 ): Promise<void> {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, buttonName),
-  ]);
+  const fileChooser = await openFileChooser(page, buttonName);
   await fileChooser.setFiles({
     name,
     mimeType: 'application/octet-stream',

@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from 'playwright-core';
-import { pressButton } from '../../dev/browser/pageActions';
+import { startDownload } from '../../dev/browser/pageActions';
 
 interface PdfPageContent {
   width: number;
@@ -10,12 +10,8 @@ interface PdfPageContent {
   text: string;
 }
 
-/** Presses a button that shares or saves a file, which the preview downloads. */
 export async function downloadFile(page: Page, buttonName: string | RegExp) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    pressButton(page, buttonName),
-  ]);
+  const download = await startDownload(page, buttonName);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 

@@ -1,4 +1,5 @@
 import {
+  openFileChooser,
   answerAlert,
   pickFile,
   pressButton,
@@ -21,10 +22,7 @@ async function openFileSources(options = {}) {
 
 test('another file can be chosen after the file chooser is cancelled', async () => {
   const { page } = await openFileSources();
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, 'Choose document'),
-  ]);
+  const fileChooser = await openFileChooser(page, 'Choose document');
 
   await fileChooser.element().dispatchEvent('cancel');
   await waitForText(page, /^PDFs and pictures/);
