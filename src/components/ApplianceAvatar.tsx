@@ -15,7 +15,7 @@ interface ApplianceAvatarProps {
 
 /** Shows the appliance's photo, or its category icon when it has no photo that loads. */
 export function ApplianceAvatar({ appliance, size, isRound = false }: ApplianceAvatarProps) {
-  const { applianceService } = useServices();
+  const { attachmentService } = useServices();
   const backgroundColor = useColors().primaryContainer;
   const [unreadableRelPath, setUnreadableRelPath] = useState<string | null>(null);
   const { photoRelPath } = appliance;
@@ -29,7 +29,7 @@ export function ApplianceAvatar({ appliance, size, isRound = false }: ApplianceA
     <View style={[styles.avatar, dimensions, { backgroundColor }]} aria-hidden>
       {photoRelPath && photoRelPath !== unreadableRelPath ? (
         <Image
-          source={{ uri: applianceService.getPhotoUri(photoRelPath) }}
+          source={{ uri: attachmentService.getStoredFileUri(photoRelPath) }}
           resizeMethod="resize"
           onError={() => setUnreadableRelPath(photoRelPath)}
           style={dimensions}

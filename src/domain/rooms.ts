@@ -1,5 +1,5 @@
 import { getSpellingKey } from './suggestions';
-import { compareText } from './textFolding';
+import { compareByName } from './textFolding';
 
 export interface RoomGroup<Item> {
   /** Equal for all spellings of the room. */
@@ -23,6 +23,6 @@ export function groupByRoom<Item extends { room: string | null }>(
   }
   return [...groupsByKey.values()].sort(
     (first, second) =>
-      second.appliances.length - first.appliances.length || compareText(first.name, second.name),
+      second.appliances.length - first.appliances.length || compareByName(first, second),
   );
 }

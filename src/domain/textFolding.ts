@@ -35,3 +35,7 @@ const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'bas
 export function compareText(first: string, second: string): number {
   return collator.compare(first, second);
 }
+
+export function compareByName(first: { name: string }, second: { name: string }): number {
+  return compareText(first.name, second.name);
+}

@@ -3,8 +3,8 @@ import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { SAVE_FAILED_MESSAGE } from '../constants/messages';
-import { useAdapters } from './appContext';
 import { useAction } from './useAction';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 interface EditorOptions<Values extends FieldValues, Output, Saved> {
   form: UseFormReturn<Values, unknown, Output>;
@@ -24,7 +24,7 @@ export function useEditor<Values extends FieldValues, Output, Saved>(
 ) {
   const { form, hasOtherChanges = false, save, onSaved } = options;
   const navigation = useNavigation();
-  const { dialogs } = useAdapters();
+  const requestDiscard = useDiscardConfirmation();
   const isFinishedRef = useRef(false);
 
   /** Leaves without the question about unsaved changes, as after a save or a delete. */
@@ -46,13 +46,7 @@ export function useEditor<Values extends FieldValues, Output, Saved>(
   });
 
   const confirmDiscard = () =>
-    dialogs.requestConfirmation({
-      title: 'Discard changes?',
-      message: 'What you entered here hasn’t been saved.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      isDestructive: true,
-    });
+    requestDiscard('Discard changes?', 'What you entered here hasn’t been saved.');
 
   const { isDirty, isSubmitted, errors } = form.formState;
 

@@ -16,7 +16,7 @@ import {
   type ApplianceInput,
 } from '../domain/records/appliance';
 import { adoptKnownSpelling, removeDuplicateSpellings } from '../domain/suggestions';
-import { compareText } from '../domain/textFolding';
+import { compareByName } from '../domain/textFolding';
 import {
   buildCostRescaleCommands,
   buildPartCopyCommands,
@@ -24,7 +24,7 @@ import {
 } from './applianceCommands';
 import { assertFreeSlots } from './freeLimit';
 import type { ServiceContext } from './serviceContext';
-import { deleteAttachmentFiles, getAttachmentUri } from './storage/attachmentFiles';
+import { deleteAttachmentFiles } from './storage/attachmentFiles';
 
 export type { ApplianceSummary, ApplianceWithPhoto };
 
@@ -56,7 +56,7 @@ export function createApplianceService(context: ServiceContext) {
     /** Lists the appliances by name. */
     async listAppliances(): Promise<ApplianceSummary[]> {
       const appliances = await applianceTable.listSummaries(database);
-      return appliances.sort((first, second) => compareText(first.name, second.name));
+      return appliances.sort(compareByName);
     },
 
     countAppliances: () => applianceTable.countRows(database),
@@ -65,8 +65,6 @@ export function createApplianceService(context: ServiceContext) {
       const applianceCount = await applianceTable.countRows(database);
       return countFreeSlots(applianceCount, context.unlockService.isUnlocked()) > 0;
     },
-
-    getPhotoUri: (relPath: string) => getAttachmentUri(context.fileSystem, relPath),
 
     findAppliance: (id: string): Promise<ApplianceWithPhoto | null> =>
       applianceTable.findWithPhoto(database, id),

@@ -18,8 +18,8 @@ import {
   getAttachmentFilesDirectory,
   getAttachmentPath,
 } from './storage/attachmentFiles';
-import { runBestEffort } from './storage/bestEffort';
 import { deleteOrphanFiles } from './storage/orphanFiles';
+import { discardPickedFiles } from './storage/pickedFiles';
 
 /** A picker's temporary copy, with a supported type and size. */
 export type ValidatedFile = PickedFile & Pick<Attachment, 'mimeType' | 'sizeBytes'>;
@@ -46,18 +46,6 @@ export async function validatePickedFile(
     throw new UnsupportedFileTypeError();
   }
   return { ...file, mimeType, sizeBytes };
-}
-
-/** Deletes temporary copies. A failure is logged, and the launch sweep retries. */
-export async function discardPickedFiles(
-  { filePicker, logger }: ServiceContext,
-  files: PickedFile[],
-): Promise<void> {
-  for (const file of files) {
-    await runBestEffort(logger, `Deleting the picked file ${file.path}`, () =>
-      filePicker.discardFile(file),
-    );
-  }
 }
 
 interface DraftCommit {

@@ -13,7 +13,6 @@ import { assertFreeSpace } from '../platform/freeSpace';
 import type { SharedFile } from '../platform/shareSheet';
 import {
   commitWithDrafts,
-  discardPickedFiles,
   validatePickedFile,
   type AttachmentDraft,
   type ValidatedFile,
@@ -24,6 +23,7 @@ import {
   getAttachmentPath,
   getAttachmentUri,
 } from './storage/attachmentFiles';
+import { discardPickedFiles } from './storage/pickedFiles';
 import { createTemporaryDirectory } from './storage/temporaryFiles';
 
 export type AttachmentSource = 'camera' | 'photos' | 'documents';

@@ -6,7 +6,7 @@ import { AppError } from '../domain/errors';
 import { createId } from '../domain/ids';
 import { reminderInputSchema, type Reminder, type ReminderInput } from '../domain/records/reminder';
 import { allowsWarrantyKind, resolveWarrantyDueDate } from '../domain/reminders';
-import { compareText } from '../domain/textFolding';
+import { compareByName } from '../domain/textFolding';
 import { createReminderCompletion } from './reminderCompletion';
 import type { ServiceContext } from './serviceContext';
 
@@ -86,7 +86,7 @@ export function createReminderService(context: ServiceContext) {
       const appliances = await applianceTable.listSummaries(database);
       return {
         reminder: id ? await reminderTable.getById(database, id) : null,
-        appliances: appliances.sort((first, second) => compareText(first.name, second.name)),
+        appliances: appliances.sort(compareByName),
       };
     },
 

@@ -2,7 +2,7 @@ import { applianceTable } from '../database/applianceTable';
 import { eventTable } from '../database/eventTable';
 import { partTable } from '../database/partTable';
 import { buildSearchIndex } from '../domain/search/searchIndex';
-import { compareText } from '../domain/textFolding';
+import { compareByName } from '../domain/textFolding';
 import type { ServiceContext } from './serviceContext';
 
 export function createSearchService({ database }: ServiceContext) {
@@ -10,7 +10,7 @@ export function createSearchService({ database }: ServiceContext) {
     /** The phone's SQLite folds only ASCII case and has no FTS, so matching runs on this index. */
     async loadSearchIndex() {
       const appliances = await applianceTable.listAllWithPhoto(database);
-      appliances.sort((first, second) => compareText(first.name, second.name));
+      appliances.sort(compareByName);
       return buildSearchIndex(
         appliances,
         await partTable.listPartNumbers(database),

@@ -15,6 +15,7 @@ import {
 } from '../storage/attachmentFiles';
 import { runBestEffort } from '../storage/bestEffort';
 import { deleteOrphanFiles } from '../storage/orphanFiles';
+import { discardPickedFiles } from '../storage/pickedFiles';
 import { extractEntries, findExtractedFile } from './archiveExtraction';
 import { readBackup, type ValidatedBackup } from './backupReader';
 import { runInWorkingDirectory } from './workingDirectory';
@@ -30,12 +31,6 @@ const STORED_FRACTION = 0.9;
 
 export function createRestoreService(context: ServiceContext) {
   const { database, filePicker, fileSystem, logger, runWithWriteLock, settingsService } = context;
-
-  function discardArchive(archiveFile: PickedFile): Promise<void> {
-    return runBestEffort(logger, `Discarding ${archiveFile.path}`, () =>
-      filePicker.discardFile(archiveFile),
-    );
-  }
 
   /** Extracts the attachments, and verifies each file's actual size. */
   async function extractAttachments(
@@ -98,7 +93,7 @@ export function createRestoreService(context: ServiceContext) {
         await assertFreeSpace(fileSystem, backup.requiredBytes);
         return { ...backup, archiveFile };
       } catch (error) {
-        await discardArchive(archiveFile);
+        await discardPickedFiles(context, [archiveFile]);
         throw error;
       }
     },
@@ -124,6 +119,6 @@ export function createRestoreService(context: ServiceContext) {
     },
 
     discardRestore: ({ archiveFile }: PendingRestore) =>
-      runWithWriteLock(() => discardArchive(archiveFile)),
+      runWithWriteLock(() => discardPickedFiles(context, [archiveFile])),
   };
 }

@@ -7,6 +7,7 @@ import { compareWithStored, type StoredRecords } from '../../domain/import/store
 import { applianceInputSchema } from '../../domain/records/appliance';
 import { assertFreeSlots } from '../freeLimit';
 import type { ServiceContext } from '../serviceContext';
+import { discardPickedFiles } from '../storage/pickedFiles';
 import { readCsvText } from './csvFile';
 
 export interface CsvFile {
@@ -15,7 +16,7 @@ export interface CsvFile {
 }
 
 export function createImportService(context: ServiceContext) {
-  const { database, filePicker, fileSystem, logger } = context;
+  const { database, filePicker, fileSystem } = context;
 
   async function loadStoredRecords(): Promise<StoredRecords> {
     return {
@@ -39,9 +40,7 @@ export function createImportService(context: ServiceContext) {
       try {
         return { name: file.name, table: parseCsvTable(await readCsvText(fileSystem, file.path)) };
       } finally {
-        await filePicker
-          .discardFile(file)
-          .catch(error => logger.logError(`Could not discard the picked file ${file.path}`, error));
+        await discardPickedFiles(context, [file]);
       }
     },
 

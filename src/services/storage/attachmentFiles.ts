@@ -2,6 +2,7 @@ import { createId } from '../../domain/ids';
 import { getFileExtension, type AttachmentMimeType } from '../../domain/records/attachment';
 import type { FileSystem } from '../../platform/fileSystem';
 import type { ServiceContext } from '../serviceContext';
+import { runBestEffort } from './bestEffort';
 
 /** Holds the database and the attachments. */
 export function getDataDirectory(fileSystem: FileSystem): string {
@@ -35,10 +36,8 @@ export async function deleteAttachmentFiles(
   attachments: { relPath: string }[],
 ): Promise<void> {
   for (const { relPath } of attachments) {
-    try {
-      await fileSystem.deletePath(getAttachmentPath(fileSystem, relPath));
-    } catch (error) {
-      logger.logError(`Deleting the attachment file ${relPath} failed`, error);
-    }
+    await runBestEffort(logger, `Deleting the attachment file ${relPath}`, () =>
+      fileSystem.deletePath(getAttachmentPath(fileSystem, relPath)),
+    );
   }
 }

@@ -3,7 +3,7 @@ import { formatCalendarDate } from '../../dates/dateFormat';
 import { formatAmount } from '../../money/amountFormat';
 import type { Appliance } from '../../records/appliance';
 import { groupByRoom } from '../../rooms';
-import { compareText } from '../../textFolding';
+import { compareByName, compareText } from '../../textFolding';
 import { formatCount } from '../../textFormat';
 import { getWarrantyStatus } from '../../warranty';
 import { formatOptionalAmount, removeApplianceAmounts } from '../applianceRecord';
@@ -123,7 +123,7 @@ export function renderInventoryDocument(
 ): string {
   const appliances = storedAppliances
     .map(appliance => (includesPrices ? appliance : removeApplianceAmounts(appliance)))
-    .sort((first, second) => compareText(first.name, second.name));
+    .sort(compareByName);
 
   return renderDocument(
     {
